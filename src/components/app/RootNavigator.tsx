@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { useProfilesQuery } from '../../hooks/useProfiles';
+import { useSessionStore } from '../../stores/sessionStore';
+import { StatusScreen } from '../layout/StatusScreen';
+import { QueryView } from '../ui/QueryView';
+
+export function RootNavigator() {
+  const isSignedIn = useSessionStore((state) => state.session !== undefined);
+  const profilesQuery = useProfilesQuery();
+  if (!profilesQuery.data) {
+    return (
+      <StatusScreen>
+        <QueryView query={profilesQuery}>{() => null}</QueryView>
+      </StatusScreen>
+    );
+  }
+
+  const hasProfile = profilesQuery.data.length > 0;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn && hasProfile}>
+        <Stack.Screen name="(diary)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn && !hasProfile}>
+        <Stack.Screen name="setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,65 @@
+import { formatDay } from '../../domain/dateFormat';
+import type { LocalDate } from '../../domain/dates';
+import { isRatedEntry } from '../../domain/symptoms/symptomEntry';
+import { useToday } from '../../hooks/useClock';
+import { useStripRange, useTimeline } from '../../hooks/useTimeline';
+import { HomeDoseCard } from '../medicines/HomeDoseCard';
+import { Banner } from '../ui/Banner';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryView } from '../ui/QueryView';
+import { Section } from '../ui/Section';
+import { NextVisitCard } from '../visits/NextVisitCard';
+import { QuickAdd } from './QuickAdd';
+import { SymptomFreePrompt } from './SymptomFreePrompt';
+import { TimelineList } from './TimelineList';
+
+interface HomeDayProps {
+  date: LocalDate;
+  onSelectDate(date: LocalDate): void;
+}
+
+export function HomeDay({ date, onSelectDate }: HomeDayProps) {
+  const today = useToday();
+  const query = useTimeline(useStripRange(date));
+  const dayName = date === today ? '今日' : 'この日';
+  return (
+    <QueryView query={query}>
+      {(timeline) => {
+        const items = timeline.items.filter((item) => item.date === date);
+        const isRated = items.some(
+          ({ record }) => record.entityType === 'symptomEntry' && isRatedEntry(record),
+        );
+        return (
+          <>
+            {date !== today && (
+              <Banner
+                icon="history"
+                tone="neutral"
+                message={`${formatDay(date, today)}の記録を開いています`}
+                action={{ label: '今日に戻る', onPress: () => onSelectDate(today) }}
+              />
+            )}
+            {items.length === 0 ? (
+              <EmptyState
+                title={`${dayName}の記録はまだありません`}
+                message={'少しずつ残しておくと、\n診察のときに伝えやすくなります'}
+              >
+                <QuickAdd date={date} />
+              </EmptyState>
+            ) : (
+              <QuickAdd date={date} />
+            )}
+            {!isRated && <SymptomFreePrompt date={date} dayName={dayName} />}
+            <HomeDoseCard date={date} />
+            {date === today && <NextVisitCard />}
+            {items.length > 0 && (
+              <Section title={`${dayName}の記録`}>
+                <TimelineList items={items} timeline={timeline} />
+              </Section>
+            )}
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): unknown;
+  color?: string;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, isDisabled }: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center' } });

@@ -1,0 +1,3 @@
+import type { Visit } from '../../domain/records';
+
+export const VisitTimelineRow = (_props: { visit: Visit }) => null;
