@@ -1,0 +1,4 @@
+import type { Draft } from '../../src/domain/records';
+import type { SamplePeriod } from './samplePeriod';
+
+export const createVisitSamples = (_period: SamplePeriod): Draft[] => [];
