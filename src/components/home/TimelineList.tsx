@@ -1,9 +1,11 @@
 import type { Timeline, TimelineItem } from '../../services/queries/timeline';
+import { DiaryRow } from '../diary/DiaryRow';
 import { MealRow } from '../meals/MealRow';
 import { DoseLogRow } from '../medicines/DoseLogRow';
 import { SymptomEntryRow } from '../symptoms/SymptomEntryRow';
 import { RowGroup } from '../ui/Card';
 import { VisitTimelineRow } from '../visits/VisitTimelineRow';
+import { VitalRow } from '../vitals/VitalRow';
 
 export function TimelineList({ items, timeline }: { items: TimelineItem[]; timeline: Timeline }) {
   return (
@@ -27,7 +29,9 @@ function RecordRow({ item: { record, at }, timeline }: { item: TimelineItem; tim
       const medication = timeline.medicationsById.get(record.medicationId);
       return medication && <DoseLogRow log={record} medication={medication} at={at} />;
     }
-    default:
-      return null;
+    case 'vitalReading':
+      return <VitalRow reading={record} />;
+    case 'diaryNote':
+      return <DiaryRow note={record} />;
   }
 }

@@ -26,7 +26,7 @@ export function SymptomTile({ symptom, isChecked, onPress }: SymptomTileProps) {
         color={isChecked ? tones.symptom.color : colors.brand}
       />
       <AppText variant="secondary" isBold={isChecked} align="center">
-        {symptom.label}
+        {symptom.label.replace('がつらい', 'が\nつらい')}
       </AppText>
       {isChecked && (
         <View style={styles.mark}>
