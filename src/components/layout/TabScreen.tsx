@@ -20,6 +20,8 @@ interface TabScreenProps {
   /** Shown inside the navy header, under the title. */
   headerContent?: ReactNode;
   floatingAction?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** For a list that scrolls by itself, without `ScreenBody`. */
+  isFixed?: boolean;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function TabScreen({
   titleAction,
   headerContent,
   floatingAction,
+  isFixed,
   children,
 }: TabScreenProps) {
   const insets = useSafeAreaInsets();
@@ -72,7 +75,13 @@ export function TabScreen({
           {headerContent}
         </View>
       </View>
-      <ScreenBody bottomInset={floatingAction && sizes.button + spacing.md}>{children}</ScreenBody>
+      {isFixed ? (
+        children
+      ) : (
+        <ScreenBody bottomInset={floatingAction && sizes.button + spacing.md}>
+          {children}
+        </ScreenBody>
+      )}
       {floatingAction && <Button icon="plus" style={styles.floating} {...floatingAction} />}
     </View>
   );
