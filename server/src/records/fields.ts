@@ -5,8 +5,19 @@ interface Bounds {
   max: number;
 }
 
-export const idField = z.string().min(1).max(200);
-export const instantField = z.iso.datetime();
+/** PostgreSQL stores neither a NUL character nor an unpaired surrogate. */
+const stringField = z
+  .string()
+  .refine((text) => !text.includes('\0'), { error: 'Invalid string: contains a NUL character' })
+  .refine((text) => !/\p{Surrogate}/u.test(text), {
+    error: 'Invalid string: contains an unpaired surrogate',
+  });
+
+export const idField = stringField.min(1).max(200);
+/** Normalized to millisecond precision, so that instants compare correctly as strings. */
+export const instantField = z.iso
+  .datetime({ abort: true })
+  .overwrite((instant) => new Date(instant).toISOString());
 export const dateField = z.iso.date();
 export const monthField = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const timeOfDayField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
@@ -16,8 +27,7 @@ export const createDecimalField = ({ min, max }: Bounds) => z.number().min(min).
 
 /** `maxLength` counts code points, as JSON Schema and the app's forms do. */
 export const createTextField = (maxLength: number) =>
-  z
-    .string()
+  stringField
     .refine((text) => text.length <= maxLength || [...text].length <= maxLength, {
       error: `Too long: expected at most ${maxLength} characters`,
     })

@@ -15,6 +15,9 @@ const accountFields = { id: idField, updatedAt: instantField, deleted: z.literal
 const profileFields = { ...accountFields, profileId: idField };
 const timeSeriesFields = { ...profileFields, partitionMonth: monthField };
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+const countDays = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+
 const name = createTextField(limits.nameLength).min(1);
 const label = createTextField(limits.labelLength);
 const note = createTextField(limits.noteLength);
@@ -59,8 +62,13 @@ const symptomEntry = z
     note: note.optional(),
     triggers: z
       .array(z.enum(['exercise', 'heat', 'cold', 'fever', 'stress', 'fatigue', 'meal']))
+      .max(limits.itemCount)
       .optional(),
     durationMinutes: createIntegerField(limits.crisisMinutes).optional(),
+  })
+  .refine(({ items, symptomFree, note }) => items.length > 0 || symptomFree || note?.trim(), {
+    path: ['items'],
+    error: 'expected at least one item, symptomFree or a note',
   })
   .meta({ id: 'SymptomEntry' });
 
@@ -176,6 +184,17 @@ const vitalReading = z
     temperatureC: createDecimalField(limits.temperatureC).optional(),
     weightKg: createDecimalField(limits.weightKg).optional(),
   })
+  .refine(({ systolic, diastolic }) => (systolic === undefined) === (diastolic === undefined), {
+    error: 'expected systolic and diastolic together',
+  })
+  .refine(({ systolic, diastolic }) => !systolic || !diastolic || systolic > diastolic, {
+    error: 'expected systolic to be greater than diastolic',
+  })
+  .refine(
+    ({ systolic, diastolic, pulse, temperatureC, weightKg }) =>
+      [systolic, diastolic, pulse, temperatureC, weightKg].some((value) => value !== undefined),
+    { error: 'expected at least one of systolic, diastolic, pulse, temperatureC and weightKg' },
+  )
   .meta({ id: 'VitalReading' });
 
 const report = z
@@ -184,12 +203,18 @@ const report = z
     ...profileFields,
     from: dateField,
     to: dateField,
-    sections: z.array(z.enum(['symptoms', 'medicines', 'vitals', 'meals', 'visits'])),
+    sections: z
+      .array(z.enum(['symptoms', 'medicines', 'vitals', 'meals', 'visits']))
+      .max(limits.itemCount),
     questions: z.array(createTextField(limits.questionLength)).max(limits.questionCount).optional(),
     includesDiagnosis: z.boolean().optional(),
     includesAllVitals: z.boolean().optional(),
     includesNotes: z.boolean().optional(),
     createdAt: instantField,
+  })
+  .refine(({ from, to }) => from <= to && countDays(from, to) <= limits.reportDayCount, {
+    path: ['to'],
+    error: `expected a range of 1 to ${limits.reportDayCount} days`,
   })
   .meta({ id: 'Report' });
 
@@ -221,3 +246,6 @@ export const tombstoneSchema = z
 export const syncRecordSchema = z
   .union([liveRecordSchema, tombstoneSchema])
   .meta({ id: 'SyncRecord' });
+
+export type SyncRecord = z.infer<typeof syncRecordSchema>;
+export type Tombstone = z.infer<typeof tombstoneSchema>;
