@@ -9,8 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BackgroundTasks } from '../components/app/BackgroundTasks';
 import { CrashScreen } from '../components/app/CrashScreen';
 import { RootNavigator } from '../components/app/RootNavigator';
-import { ConfirmationDialog } from '../components/ui/ConfirmationDialog';
-import { ToastHost } from '../components/ui/ToastHost';
+import { Overlays } from '../components/ui/Overlays';
 import { useClockUpdates } from '../hooks/useClock';
 import { useStartup } from '../hooks/useSession';
 
@@ -36,8 +35,7 @@ export default function RootLayout() {
       <StatusBar style="light" />
       <RootNavigator />
       <BackgroundTasks />
-      <ToastHost />
-      <ConfirmationDialog />
+      <Overlays />
     </GestureHandlerRootView>
   );
 }

@@ -14,7 +14,7 @@ interface ConfirmationState {
 
 export const useConfirmationStore = create<ConfirmationState>(() => ({}));
 
-/** Shows the confirmation dialog. iOS presents one modal at a time: close any `Sheet` first. */
+/** Shows the confirmation dialog. Resolves to whether the user confirmed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   answerConfirmation(false);
   return new Promise((resolve) =>

@@ -12,6 +12,7 @@ export function ScreenBody({ children, bottomInset = 0 }: ScreenBodyProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={[
         screenStyles.column,
         screenStyles.content,

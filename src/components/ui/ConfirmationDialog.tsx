@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 
-/** Displays the request of `requestConfirmation`. Mounted once, in the root layout. */
+/** Displays the request of `requestConfirmation`. */
 export function ConfirmationDialog() {
   const request = useConfirmationStore((state) => state.request);
   if (!request) return null;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
@@ -16,15 +17,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -46,7 +42,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </ScrollView>
         </Entrance>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -5,7 +5,10 @@ import type { TextVariant } from '../../constants/typography';
 import { AppText, useTextStyle } from './AppText';
 import { FieldError } from './FieldError';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'value' | 'maxLength' | 'style' | 'onFocus' | 'onBlur'
+> {
   label: string;
   /** For a field under a heading that repeats `label`. Screen readers still announce it. */
   isLabelHidden?: boolean;
@@ -52,7 +55,7 @@ export function TextField({
           allowFontScaling={false}
           defaultValue={initialText}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
+          cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, textStyle, props.multiline && [styles.multiline, { lineHeight }]]}

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { Touchable } from './Touchable';
 
-/** Displays the message of `showToast` above the tab bar. Mounted once, in the root layout. */
+/** Displays the message of `showToast` above the tab bar. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();

@@ -20,8 +20,11 @@ interface StoreMetadata {
   accountId: string;
 }
 
-/** Receives the versions that a write stored. `clear` passes none. */
-type ChangeListener = (changedRecords: readonly StoredRecord[]) => void;
+/** Receives the versions that a write stored, and those that it overwrote. `clear` passes none. */
+type ChangeListener = (
+  changedRecords: readonly StoredRecord[],
+  replacedRecords: readonly StoredRecord[],
+) => void;
 
 /** The phone's copy of one account's records. Writes run one at a time, in call order. */
 export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
@@ -49,8 +52,11 @@ export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
     inputs: readonly Input[],
     merge: MergeRecord<Input>,
   ) {
-    const changedRecords = await serialize(() => writer.mergeRecords(inputs, merge));
-    if (changedRecords.length > 0) listeners.forEach((listener) => listener(changedRecords));
+    const { changedRecords, replacedRecords } = await serialize(() =>
+      writer.mergeRecords(inputs, merge),
+    );
+    if (changedRecords.length > 0)
+      listeners.forEach((listener) => listener(changedRecords, replacedRecords));
     return changedRecords;
   }
 
@@ -85,7 +91,7 @@ export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
       if (keys.length > 0) await storage.multiRemove(keys);
       await storage.multiRemove([METADATA_KEY]);
     });
-    listeners.forEach((listener) => listener([]));
+    listeners.forEach((listener) => listener([], []));
   }
 
   function subscribe(listener: ChangeListener) {

@@ -80,7 +80,7 @@ export function createRecordWriter(storage: KeyValueStorage, reader: RecordReade
   }
 
   /**
-   * Stores the result of `merge` for each input and returns the stored versions. A profile's
+   * Stores the result of `merge` for each input, and returns the new and old versions. A profile's
    * tombstone is final: it erases the profile's records, and later inputs for them are discarded.
    */
   async function mergeRecords<Input extends RecordLocator>(
@@ -98,6 +98,7 @@ export function createRecordWriter(storage: KeyValueStorage, reader: RecordReade
 
     const changedValues = new Map<string, StoredRecord[]>();
     const changedRecords: StoredRecord[] = [];
+    const replacedRecords: StoredRecord[] = [];
     for (const [key, group] of inputsByKey) {
       const recordsById = new Map(storedValues.get(key)?.map((record) => [record.id, record]));
       const previousChangeCount = changedRecords.length;
@@ -107,6 +108,7 @@ export function createRecordWriter(storage: KeyValueStorage, reader: RecordReade
         if (!merged || (stored && isProfileTombstone(stored) && !merged.deleted)) continue;
         recordsById.set(input.id, merged);
         changedRecords.push(merged);
+        if (stored) replacedRecords.push(stored);
       }
       if (changedRecords.length > previousChangeCount)
         changedValues.set(key, [...recordsById.values()]);
@@ -116,7 +118,7 @@ export function createRecordWriter(storage: KeyValueStorage, reader: RecordReade
     await extendIndexes(changedRecords);
     await writeRecordValues(changedValues);
     if (changedRecords.some(isProfileTombstone)) await eraseDeletedProfiles();
-    return changedRecords;
+    return { changedRecords, replacedRecords };
   }
 
   return { mergeRecords, eraseDeletedProfiles };
