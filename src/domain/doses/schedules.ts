@@ -71,9 +71,11 @@ export const isAsNeeded = (pattern: DosePattern | undefined) => !pattern?.times.
 export const toWeekdayMask = (weekdays: readonly number[]) =>
   weekdays.reduce((mask, weekday) => mask | (1 << weekday), 0);
 
-/** 0 is Sunday. The result starts at Monday. */
+/** 0 is Sunday. */
+export const MONDAY_FIRST_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+
 export const listWeekdays = (daysOfWeek: number) =>
-  [1, 2, 3, 4, 5, 6, 0].filter((weekday) => daysOfWeek & (1 << weekday));
+  MONDAY_FIRST_WEEKDAYS.filter((weekday) => daysOfWeek & (1 << weekday));
 
 export function isDoseDate(pattern: DosePattern, date: LocalDate): boolean {
   const { anchorDate, intervalDays, daysOfWeek } = pattern;

@@ -1,6 +1,6 @@
 import { recordLimits } from '../../types/recordLimits';
 import { sortBy } from '../collections';
-import type { LocalDate } from '../dates';
+import { padTwoDigits, type LocalDate } from '../dates';
 import {
   getNextDoseDate,
   isAsNeeded,
@@ -90,6 +90,23 @@ export function toRegimenInput(
     alarmOn: medication.alarmOn,
   };
 }
+
+/** The hours that a new time takes, in order of preference. */
+const suggestedHours = [8, 20, 12, 22, 15, 18, 6, 10, 14, 16, 21, 23];
+
+export function addDoseTime(input: RegimenInput): RegimenInput {
+  const timeOfDay =
+    suggestedHours
+      .map((hour) => `${padTwoDigits(hour)}:00`)
+      .find((suggestion) => input.times.every((time) => time.timeOfDay !== suggestion)) ?? '00:00';
+  const times = [...input.times, { timeOfDay, dosePerTake: input.dosePerTake }];
+  return { ...input, times: sortBy(times, (time) => time.timeOfDay) };
+}
+
+export const removeDoseTime = (input: RegimenInput, index: number): RegimenInput => ({
+  ...input,
+  times: input.times.filter((_, other) => other !== index),
+});
 
 function requireNumber(result: FieldResult<number | undefined>, label: string) {
   if (result.error !== undefined) return { error: result.error };
