@@ -1,14 +1,11 @@
-import { addSnooze, type Snooze } from '../../domain/reminders/snooze';
-import type { Runtime } from '../runtime';
-
-const DEVICE_VALUE_NAME = 'snoozes';
+import { addSnooze } from '../../domain/reminders/snooze';
+import { readSnoozes, SNOOZES_VALUE_NAME } from '../queries/agendas';
+import { syncNotifications, type ReminderRuntime } from './notificationSync';
 
 /** Rings again for `doseIds` after `SNOOZE_MINUTES`, on this device only. */
-export async function snoozeDoses(runtime: Runtime, profileId: string, doseIds: string[]) {
+export async function snoozeDoses(runtime: ReminderRuntime, profileId: string, doseIds: string[]) {
   const { recordStore, clock } = runtime;
-  const snoozes = (await recordStore.readDeviceValue<Snooze[]>(DEVICE_VALUE_NAME)) ?? [];
-  await recordStore.writeDeviceValue(
-    DEVICE_VALUE_NAME,
-    addSnooze(snoozes, { profileId, doseIds }, clock.now()),
-  );
+  const snoozes = addSnooze(await readSnoozes(recordStore), { profileId, doseIds }, clock.now());
+  await recordStore.writeDeviceValue(SNOOZES_VALUE_NAME, snoozes);
+  await syncNotifications(runtime);
 }
