@@ -1,0 +1,29 @@
+import { Modal } from 'react-native';
+import { colors } from '../../constants/theme';
+import { IconButton } from '../ui/IconButton';
+import { StackScreen, type StackScreenProps } from './StackScreen';
+
+interface ModalScreenProps extends Pick<StackScreenProps, 'title' | 'footer' | 'children'> {
+  onClose(): void;
+}
+
+/** Covers a form, which keeps its unsaved input. It is open while it is mounted. */
+export function ModalScreen({ onClose, ...screen }: ModalScreenProps) {
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={screen.title}
+      onRequestClose={onClose}
+    >
+      <StackScreen
+        {...screen}
+        isFixed
+        isBackHidden
+        headerRight={
+          <IconButton icon="close" label="閉じる" color={colors.onBrand} onPress={onClose} />
+        }
+      />
+    </Modal>
+  );
+}

@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { getDefaultMealTime, getDefaultSlot, mealSlots } from '../domain/meals/meal';
+import { parseMealInput, toMealInput } from '../domain/meals/mealInput';
+import type { Meal } from '../domain/records';
+import { prepareMealUndo, saveMeal } from '../services/meals/mealWriter';
+import { showToast } from '../stores/toastStore';
+import { useAction } from './useAction';
+import { useForm } from './useForm';
+import { useActiveProfile } from './useProfiles';
+import { useDefaultRecordTime } from './useRecordParams';
+import { useRuntime } from './useRuntime';
+
+/** The slot and time of a new meal, from the route's `slot` and `date` parameters. */
+function useMealDefaults() {
+  const { clock } = useRuntime();
+  const params = useLocalSearchParams<{ slot?: string }>();
+  const time = useDefaultRecordTime();
+  const slot = mealSlots.find((candidate) => candidate === params.slot) ?? getDefaultSlot(time);
+  return { slot, at: getDefaultMealTime(slot, time, clock.now()) };
+}
+
+/** Unlike `useRecordForm`, it writes the photo with the record, and its undo restores both. */
+export function useMealForm(meal: Meal | undefined) {
+  const runtime = useRuntime();
+  const profile = useActiveProfile();
+  const [locator] = useState(
+    () => meal ?? ({ entityType: 'meal', id: runtime.createId(), profileId: profile.id } as const),
+  );
+
+  const form = useForm({
+    initialValues: toMealInput(meal, useMealDefaults()),
+    parse: parseMealInput,
+    save: async ({ photoBytes, ...content }) => {
+      const isPhotoErased = meal?.photoRemoteKey !== content.photoRemoteKey;
+      const undo = meal && isPhotoErased ? await prepareMealUndo(runtime, meal) : undefined;
+      await saveMeal(runtime, { ...locator, ...content }, photoBytes);
+      runtime.haptics.signalSuccess();
+      showToast('記録を保存しました', undo);
+    },
+  });
+
+  const deletion = useAction(async (deleted: Meal) => {
+    const undo = await prepareMealUndo(runtime, deleted);
+    await runtime.recordStore.deleteRecords([deleted]);
+    showToast('記録を削除しました', undo);
+    form.complete();
+  }, '削除できませんでした。もう一度お試しください');
+
+  return { ...form, deleteRecord: meal && (() => deletion.run(meal)) };
+}
