@@ -1,8 +1,7 @@
 import { TextField } from '../../src/components/ui/TextField';
 import { toLocalDate, toTimeOfDay } from '../../src/domain/dates';
 import type { DateTimePicker, DateTimePickerProps } from '../../src/services/device/dateTimePicker';
-
-export const PICKER_LABEL = '年-月-日 時:分';
+import { PICKER_LABEL } from './pickerLabel';
 
 /** Takes the local time as `YYYY-MM-DD HH:mm` in every mode. */
 function TextPicker({ value, onChange }: DateTimePickerProps) {

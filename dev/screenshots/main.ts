@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
 import { launchChromium } from '../chromium/launchChromium';
+import { captureReports } from './captureReports';
 import { captureScene, devices } from './captureScene';
 import { exportPreview, servePreview } from './previewServer';
 import type { Scene } from './scene';
@@ -34,7 +35,7 @@ async function captureScreenshots() {
   );
   if (selectedDevices.length === 0)
     throw new Error(`--device must be all or a list of: ${Object.keys(devices).join(', ')}`);
-  if (!options['skip-export']) exportPreview();
+  if (scenes.length > 0 && !options['skip-export']) exportPreview();
 
   const server = await servePreview();
   const browser = await launchChromium();
@@ -50,6 +51,7 @@ async function captureScreenshots() {
     ),
   );
   await Promise.all(captures);
+  await captureReports(browser, new RegExp(options.only), path.join(OUTPUT_DIRECTORY, 'pdf'));
   await browser.close();
   server.close();
 }

@@ -75,3 +75,14 @@ export const toInstantRange = ({ from, to }: DateRange): InstantRange => ({
 /** Returns the default time of a new record on `date`: that day at the time of day of `now`. */
 export const getDefaultRecordTime = (date: LocalDate | undefined, now: Date) =>
   date === undefined || date >= toLocalDate(now) ? now : toInstant(date, toTimeOfDay(now));
+
+/** Splits `range` into Monday-to-Sunday weeks. The first and the last may be shorter. */
+export function listWeeks(range: DateRange): DateRange[] {
+  const weeks: DateRange[] = [];
+  for (let from = range.from; from <= range.to;) {
+    const sunday = getWeekRange(from).to;
+    weeks.push({ from, to: sunday < range.to ? sunday : range.to });
+    from = addDays(sunday, 1);
+  }
+  return weeks;
+}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { PICKER_LABEL } from '../../dev/fakes/dateTimePicker';
+import { PICKER_LABEL } from '../../dev/fakes/pickerLabel';
 
 type Name = string | RegExp;
 

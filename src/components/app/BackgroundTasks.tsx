@@ -1,3 +1,4 @@
+import { useReportFileCleanup } from '../../hooks/useReportFiles';
 import { useSessionStore } from '../../stores/sessionStore';
 import { ReminderTasks } from './ReminderTasks';
 import { SyncTasks } from './SyncTasks';
@@ -5,6 +6,7 @@ import { SyncTasks } from './SyncTasks';
 /** Keeps the server and the phone's alarms and files in line with the store while signed in. */
 export function BackgroundTasks() {
   const isSignedIn = useSessionStore((state) => state.session !== undefined);
+  useReportFileCleanup();
   if (!isSignedIn) return null;
   return (
     <>

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Keyboard } from 'react-native';
 import type { FormStatus } from '../../hooks/useForm';
 import { goBack, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { StackScreen, type StackScreenProps } from './StackScreen';
+import { SubmitFooter } from './SubmitFooter';
 
 export interface FormScreenProps extends Omit<StackScreenProps, 'footer'> {
   form: FormStatus;
@@ -28,20 +27,8 @@ export function FormScreen({
     if (form.isComplete) leaveScreen();
   }, [form.isComplete]);
 
-  function submitForm() {
-    Keyboard.dismiss();
-    return form.submit();
-  }
-
-  const hasErrors = Object.values(form.errors).some(Boolean);
-  const footer = (
-    <>
-      <FieldError message={hasErrors ? '入力内容を確かめてください' : undefined} />
-      <Button label={saveLabel} isBusy={form.isSaving} onPress={submitForm} />
-    </>
-  );
   return (
-    <StackScreen {...screen} footer={footer}>
+    <StackScreen {...screen} footer={<SubmitFooter form={form} label={saveLabel} />}>
       {children}
       {deleteAction && <Button variant="dangerText" icon="trash-can-outline" {...deleteAction} />}
     </StackScreen>

@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<
   error?: string;
   /** Marks the field without a message, when a message below covers several fields. */
   isInvalid?: boolean;
+  /** For a multiline field that usually holds one sentence. */
+  isShort?: boolean;
   variant?: TextVariant;
   leading?: ReactNode;
   unit?: string;
@@ -29,6 +31,7 @@ export function TextField({
   isLabelHidden,
   error,
   isInvalid,
+  isShort,
   variant,
   leading,
   unit,
@@ -58,7 +61,12 @@ export function TextField({
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, textStyle, props.multiline && [styles.multiline, { lineHeight }]]}
+          style={[
+            styles.input,
+            textStyle,
+            props.multiline && [styles.multiline, { lineHeight }],
+            props.multiline && !isShort && styles.textArea,
+          ]}
           {...props}
         />
         {!!unit && (
@@ -98,5 +106,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: sizes.textArea, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  textArea: { minHeight: sizes.textArea },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { getRangeEndingOn, type DateRange } from '../domain/dates';
+import {
+  defaultReportContent,
+  getRangeSinceLastVisit,
+  parseReportOptions,
+  parseReportRange,
+  reportSections,
+  type RangePreset,
+  type ReportOptions,
+} from '../domain/reportOptions';
+import { getReportData } from '../report/reportData';
+import { readReportRecords } from '../services/queries/report';
+import { useReportStore } from '../stores/reportStore';
+import { useToday } from './useClock';
+import { useForm } from './useForm';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useActiveProfile } from './useProfiles';
+import { useRuntime } from './useRuntime';
+import { useStoreQuery } from './useStoreQuery';
+
+export interface ReportInput extends ReportOptions {
+  /** `from` and `to` apply only when this is `custom`. */
+  preset: RangePreset;
+}
+
+function useVisitsQuery() {
+  const profileId = useActiveProfile().id;
+  return useStoreQuery(['reportVisits', profileId], (store) =>
+    store.readCollection('visit', profileId),
+  );
+}
+
+export function useReportForm() {
+  const { createId } = useRuntime();
+  const today = useToday();
+  const visitsQuery = useVisitsQuery();
+  const rangeSinceLastVisit = getRangeSinceLastVisit(visitsQuery.data ?? [], today);
+  const last30Days = getRangeEndingOn(today, 30);
+
+  const getRange = ({ preset, from, to }: ReportInput): DateRange =>
+    ({
+      sinceLastVisit: rangeSinceLastVisit ?? last30Days,
+      last30Days,
+      last90Days: getRangeEndingOn(today, 90),
+      custom: { from, to },
+    })[preset];
+
+  const form = useForm<ReportInput, ReportOptions>({
+    initialValues: { ...defaultReportContent, ...last30Days, preset: 'sinceLastVisit' },
+    parse: (input) => {
+      const { preset: _preset, ...options } = input;
+      return parseReportOptions({ ...options, ...getRange(input) });
+    },
+    save: async (options) => {
+      useReportStore.setState({ request: { id: createId(), options } });
+      router.push('/report/preview');
+      return false;
+    },
+  });
+
+  const savedQuestions = useReportStore((state) => state.savedQuestions);
+  useLeaveGuard(
+    form.values.questions
+      .map((question) => question.trim())
+      .some((question) => question && !savedQuestions?.includes(question)),
+  );
+
+  const hasLastVisit = rangeSinceLastVisit !== undefined;
+  const preset =
+    form.values.preset === 'sinceLastVisit' && !hasLastVisit ? 'last30Days' : form.values.preset;
+  return { ...form, visitsQuery, range: getRange(form.values), preset, hasLastVisit };
+}
+
+export type ReportForm = ReturnType<typeof useReportForm>;
+
+/** How much each section would hold. A range that the report rejects has no counts. */
+export function useReportCounts(range: DateRange) {
+  const { clock } = useRuntime();
+  const profile = useActiveProfile();
+  return useStoreQuery(['reportCounts', profile.id, range], async (store) => {
+    if (parseReportRange(range).error) return {};
+    const options = { ...defaultReportContent, ...range, sections: reportSections };
+    const data = getReportData(
+      await readReportRecords(store, profile, range),
+      options,
+      clock.now(),
+    );
+    return {
+      symptoms: data.symptoms?.recordedDates.length,
+      medicines: data.medicines?.medicines.length,
+      vitals: data.vitals?.readings.length,
+      meals: data.meals?.days.length,
+      visits: data.visits?.length,
+    };
+  });
+}

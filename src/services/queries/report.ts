@@ -1,0 +1,43 @@
+import { addDays, toInstantRange, type DateRange } from '../../domain/dates';
+import type { Profile } from '../../domain/records';
+import { getPreviousRange } from '../../domain/reportOptions';
+import { toVitalInstantRange } from '../../domain/vitals';
+import type { ReportRecords } from '../../report/reportData';
+import type { RecordReader } from '../storage/recordReader';
+import { readTreatment } from './treatment';
+
+/** How far before the range the report looks for the previous infusion. */
+const INFUSION_LOOKBACK_DAYS = 45;
+
+export async function readReportRecords(
+  store: RecordReader,
+  profile: Profile,
+  { from, to }: DateRange,
+): Promise<ReportRecords> {
+  const range = { from, to };
+  const instants = toInstantRange(range);
+  const [symptomTypes, symptomEntries, diaryNotes, vitalReadings, treatment, meals, visits] =
+    await Promise.all([
+      store.readAccountCollection('symptomType'),
+      store.readRange(
+        'symptomEntry',
+        profile.id,
+        toInstantRange({ from: getPreviousRange(range).from, to }),
+      ),
+      store.readRange('diaryNote', profile.id, instants),
+      store.readRange('vitalReading', profile.id, toVitalInstantRange(range)),
+      readTreatment(store, profile.id, { from: addDays(from, -INFUSION_LOOKBACK_DAYS), to }),
+      store.readRange('meal', profile.id, instants),
+      store.readCollection('visit', profile.id),
+    ]);
+  return {
+    profile,
+    symptomTypes,
+    symptomEntries,
+    diaryNotes,
+    vitalReadings,
+    treatment,
+    meals,
+    visits,
+  };
+}
