@@ -14,12 +14,22 @@ export default function ReportRoute() {
   const form = useReportForm();
   const counts = useReportCounts(form.range).data;
   return (
-    <StackScreen title="診察レポート" headerRight={<ProfileSwitcher />} footer={form.visitsQuery.data && <SubmitFooter form={form} label="プレビューを見る" />}>
-      <QueryView query={form.visitsQuery}>{() => <RangeSection form={form} recordedDayCount={counts?.symptoms} />}</QueryView>
+    <StackScreen
+      title="診察レポート"
+      headerRight={<ProfileSwitcher />}
+      footer={form.visitsQuery.data && <SubmitFooter form={form} label="プレビューを見る" />}
+    >
+      <QueryView query={form.visitsQuery}>
+        {() => <RangeSection form={form} recordedDayCount={counts?.symptoms} />}
+      </QueryView>
       <QuestionSection form={form} />
       <ContentSection form={form} counts={counts} />
       <RowGroup>
-        <ListRow icon="history" title="これまでのレポート" onPress={() => router.push('/report/history')} />
+        <ListRow
+          icon="history"
+          title="これまでのレポート"
+          onPress={() => router.push('/report/history')}
+        />
       </RowGroup>
     </StackScreen>
   );
