@@ -4,6 +4,8 @@ import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { seedSession } from '../fakes/cachedSession';
 import type { Draft } from '../../src/domain/records';
 import { BrowserPdfPreview } from './BrowserPdfPreview';
+import { browserPhotoPicker } from './browserPhotoPicker';
+import { connectDevServer } from './devServer';
 
 declare global {
   /** Defined by `npm run screenshots` before the app loads. */
@@ -22,10 +24,12 @@ function createBrowserFakes(): FakeServices {
   return fakes;
 }
 
-/** Fakes for the browser preview, with records that survive a reload. */
-export function createPreviewServices(): Services {
+/** Fakes for the browser preview, with the dev server and records that survive a reload. */
+function createPreviewServices(): Services {
   return {
     ...createBrowserFakes(),
+    ...connectDevServer(location.hostname),
+    photoPicker: browserPhotoPicker,
     keyValueStorage: AsyncStorage,
     tokenStorage: {
       readToken: async () => sessionStorage.getItem(TOKEN_KEY) ?? undefined,
@@ -36,7 +40,7 @@ export function createPreviewServices(): Services {
 }
 
 /** In-memory fakes in the state that `scene` describes. The first read waits for that state. */
-export function createSceneServices(scene: NonNullable<typeof screenshotScene>): Services {
+function createSceneServices(scene: NonNullable<typeof screenshotScene>): Services {
   const fakes = createBrowserFakes();
   async function prepareScene() {
     if (scene.records) await seedSession(fakes, scene.records);
@@ -57,3 +61,8 @@ export function createSceneServices(scene: NonNullable<typeof screenshotScene>):
     },
   };
 }
+
+export const createServices = () =>
+  globalThis.screenshotScene
+    ? createSceneServices(globalThis.screenshotScene)
+    : createPreviewServices();

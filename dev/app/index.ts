@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
 import { registerApp } from '../../src/registerApp';
-import { createPreviewServices, createSceneServices } from './browserServices';
+import type { Services } from '../../src/services/services';
 
-registerApp(
-  globalThis.screenshotScene
-    ? createSceneServices(globalThis.screenshotScene)
-    : createPreviewServices(),
-);
+// `require` runs only one of the two modules: the Expo adapters need native code when they load.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const { createServices }: { createServices(): Services } =
+  Platform.OS === 'web' ? require('./browserServices') : require('./phoneServices');
+
+registerApp(createServices());
