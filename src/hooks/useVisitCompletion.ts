@@ -50,7 +50,7 @@ export function useCompletionForm(visit: Visit) {
       showToast(next ? '通院を記録し、次回の予定を追加しました' : '通院を記録しました');
       if (!next) return;
       await applyCalendarSetting(next, hasCalendarEvent);
-      if (next.reminderMinutesBefore !== undefined) await enableAlarms();
+      if (next.reminderMinutesBefore !== undefined) void enableAlarms();
     },
   });
 }

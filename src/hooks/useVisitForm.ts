@@ -38,7 +38,7 @@ export function useVisitForm(visit: Visit | undefined, wasCalendarEnabled: boole
       showToast(content.status === 'done' ? '記録を保存しました' : '予定を保存しました');
       if (content.status !== 'planned') return;
       await applyCalendarSetting(base, isCalendarEnabled);
-      if (content.reminderMinutesBefore !== undefined) await enableAlarms();
+      if (content.reminderMinutesBefore !== undefined) void enableAlarms();
     },
   });
 
