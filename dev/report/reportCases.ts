@@ -78,7 +78,7 @@ function createLongNotes(today: string): Draft[] {
 }
 
 /** The inputs that the layout test and the screenshots print, by name. */
-export function createReportCases(now: Date): Record<string, ReportInput> {
+export function createReportCases(now: Date) {
   const today = toLocalDate(now);
   const family = createSampleFamily(now, 360);
   const parentRecords = selectProfile(family, sampleParent.id);

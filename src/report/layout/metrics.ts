@@ -1,11 +1,12 @@
 // All lengths are CSS pixels, at 96 per inch. Neither platform's printer repeats table headers or
 // numbers pages, so every element has a known height and pages are filled in code.
 
-export const PAGE_WIDTH = 794;
+/** A4 is 793.7 wide. A wider page would be scaled down. */
+export const PAGE_WIDTH = 793;
 /** A4 is 1,123 high. The difference is spare height for the platforms' print scaling. */
 export const PAGE_HEIGHT = 1100;
-export const PAGE_MARGIN = 48;
-export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
+export const CONTENT_WIDTH = 698;
+export const PAGE_MARGIN = (PAGE_WIDTH - CONTENT_WIDTH) / 2;
 
 export const PAGE_TOP = 42;
 export const RUNNING_HEADER_HEIGHT = 28;

@@ -50,11 +50,10 @@ th, th.bold { border-color: ${inks.navy}; color: ${inks.muted}; font-weight: 400
 .overview { display: flex; padding: 3px 0 3px ${CELL_PADDING}px; border-top: 1px solid ${inks.rule} }
 .questions { padding: 7px 14px; border: 1px solid ${inks.stem}; border-radius: 6px; font-size: 14px; line-height: 21px }
 .questions li { list-style-position: outside; margin-left: 20px }
-.figures { display: flex; padding-top: 14px }
-.figure { flex: 1; padding: 8px 0 0 11px; border: 1px solid ${inks.stem}; border-right: 0 }
-.figure + .figure { border-left-color: ${inks.rule} }
-.figure:first-child { border-radius: 6px 0 0 6px }
-.figure:last-child { border-right: 1px solid ${inks.stem}; border-top-right-radius: 6px; border-bottom-right-radius: 6px }
+.figures { padding-top: 14px }
+.figures > div { display: flex; height: 100%; border: 1px solid ${inks.stem}; border-radius: 6px }
+.figure { flex: 1; padding: 8px 0 0 11px }
+.figure + .figure { border-left: 1px solid ${inks.rule} }
 .figure p { height: 30px; line-height: 30px } .figure b { font-size: 23px; line-height: 26px }
 
 svg { display: block; overflow: visible }

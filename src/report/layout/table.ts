@@ -4,7 +4,7 @@ import { markup, type Html } from './html';
 import { CELL_PADDING, CONTENT_WIDTH, LINE_HEIGHT, ROW_SPACING } from './metrics';
 import { wrapText } from './wrapText';
 
-export interface Column {
+interface Column {
   label: string;
   /** Columns without a width share the rest of the page. */
   width?: number;
@@ -12,8 +12,8 @@ export interface Column {
   className?: string;
 }
 
-/** Text, which wraps, or one line of markup. */
-export type Cell = string | Html;
+/** Text, which the table wraps, or lines that already fit the column. */
+type Cell = string | readonly (string | Html)[];
 
 /** A taller row is split, so that long text continues on the next page. */
 const MAX_ROW_LINE_COUNT = 8;
@@ -39,7 +39,7 @@ export function createTable(
 
   return rows.flatMap((cells) => {
     const cellLines = cells.map((cell, index) =>
-      typeof cell === 'string' ? wrapText(cell, (widths[index] ?? 0) - 2 * CELL_PADDING) : [cell],
+      typeof cell === 'string' ? wrapText(cell, (widths[index] ?? 0) - 2 * CELL_PADDING) : cell,
     );
     const lineCount = Math.max(...cellLines.map((lines) => lines.length));
     const parts: Block[] = [];

@@ -11,7 +11,7 @@ export function estimateWidth(text: string): number {
     if (character > '~')
       width += character.length > 1 || (character >= '\u2600' && character < '\u2C00') ? 1.4 : 1;
     else if (' .,:/()'.includes(character)) width += 0.45;
-    else if (character <= '9' && character !== '%' && character !== '&') width += 0.68;
+    else if (character >= '0' && character <= '9') width += 0.66;
     else width += 'MWmw@%&'.includes(character) ? 1.1 : 0.82;
   }
   return width;
@@ -49,13 +49,20 @@ export function wrapText(text: string, width: number, fontSize = BODY_FONT_SIZE)
 
 /** Joins `items` into lines no wider than `width`, and breaks inside an item only if it is too wide. */
 export function wrapItems(items: readonly string[], separator: string, width: number): string[] {
+  const maxWidth = width / BODY_FONT_SIZE;
+  const wholeText = items.join(separator);
+  if (estimateWidth(wholeText) <= maxWidth) return [wholeText];
+
   const lines: string[] = [];
-  items.forEach((item, index) => {
-    const text = index < items.length - 1 ? item + separator : item;
-    const joined = (lines.at(-1) ?? '') + text;
-    if (index > 0 && estimateWidth(joined) * BODY_FONT_SIZE <= width)
-      lines[lines.length - 1] = joined;
-    else lines.push(...wrapText(text, width));
-  });
+  for (const item of items) {
+    const line = lines.pop();
+    const joined = line === undefined ? item : line + separator + item;
+    if (estimateWidth(joined + separator) <= maxWidth) lines.push(joined);
+    else
+      lines.push(
+        ...(line === undefined ? [] : [line + separator.trim()]),
+        ...wrapParagraph(item, maxWidth - estimateWidth(separator)),
+      );
+  }
   return lines;
 }

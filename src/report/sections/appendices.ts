@@ -13,36 +13,43 @@ import {
 } from '../../domain/vitals';
 import { formatDateTime } from '../format';
 import { createEmptySection, type Section } from '../layout/blocks';
+import { CELL_PADDING, CONTENT_WIDTH } from '../layout/metrics';
 import { createTable } from '../layout/table';
+import { wrapItems } from '../layout/wrapText';
 import type { ReportData } from '../reportData';
 
-/** `6:50　126/80　脈64`, with temperature and weight on a second line. */
-function describeReading({ date, reading }: DatedReading): string {
+const DATE_WIDTH = 86;
+const UNUSED_WINDOW_WIDTH = 60;
+
+/** `6:50　126/80　脈64　36.5℃　52.3kg`, on as many lines as `width` requires. */
+function describeReading({ date, reading }: DatedReading, width: number): string[] {
   const { at, pulse, temperatureC, weightKg } = reading;
   const pressure = getPressure(reading);
-  const time = `${toLocalDate(at) === date ? '' : '翌'}${formatTime(at)}`;
-  const lines = [
-    [pressure && formatPressure(pressure), pulse && `脈${pulse}`],
-    [
-      temperatureC && `${formatMeasure('temperatureC', temperatureC)}℃`,
-      weightKg && `${formatMeasure('weightKg', weightKg)}kg`,
-    ],
-  ].map((values) => values.filter(Boolean).join('　'));
-  return `${time}　${lines.filter(Boolean).join('\n　　　')}`;
+  const values = [`${toLocalDate(at) === date ? '' : '翌'}${formatTime(at)}`];
+  if (pressure) values.push(formatPressure(pressure));
+  if (pulse) values.push(`脈${pulse}`);
+  if (temperatureC) values.push(`${formatMeasure('temperatureC', temperatureC)}℃`);
+  if (weightKg) values.push(`${formatMeasure('weightKg', weightKg)}kg`);
+  return wrapItems(values, '　', width - 2 * CELL_PADDING);
 }
 
 function createReadingSection({ readings }: VitalStatistics): Section {
+  const usedWindows = new Set(readings.map(({ window }) => window));
+  const unusedWidth = (vitalWindows.length - usedWindows.size) * UNUSED_WINDOW_WIDTH;
+  const width = (CONTENT_WIDTH - DATE_WIDTH - unusedWidth) / usedWindows.size;
   const columns = [
-    { label: '日付', width: 86, className: 'bold' },
-    ...vitalWindows.map((window) => ({ label: vitalWindowLabels[window] })),
+    { label: '日付', width: DATE_WIDTH, className: 'bold' },
+    ...vitalWindows.map((window) => ({
+      label: vitalWindowLabels[window],
+      width: usedWindows.has(window) ? width : UNUSED_WINDOW_WIDTH,
+    })),
   ];
   const rows = [...groupBy(readings, ({ date }) => date)].map(([date, dayReadings]) => [
-    formatShortDay(date),
+    [formatShortDay(date)],
     ...vitalWindows.map((window) =>
       dayReadings
         .filter((dated) => dated.window === window)
-        .map(describeReading)
-        .join('\n'),
+        .flatMap((dated) => describeReading(dated, width)),
     ),
   ]);
   return {

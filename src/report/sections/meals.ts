@@ -1,13 +1,11 @@
-import {
-  formatNutrientValue,
-  nutrientLabels,
-  nutrients,
-  nutrientUnits,
-} from '../../domain/meals/nutrients';
+import { formatNutrientValue, nutrientLabels, nutrientUnits } from '../../domain/meals/nutrients';
 import { createEnergyChart } from '../charts/energyChart';
 import { createEmptySection, createParagraph, type Section } from '../layout/blocks';
 import { createTable } from '../layout/table';
 import type { ReportData } from '../reportData';
+
+/** The order of Japanese nutrition labels. */
+const nutrients = ['kcal', 'proteinG', 'fatG', 'carbG', 'saltG'] as const;
 
 export function createMealSections({ meals, range }: ReportData): Section[] {
   if (!meals) return [];

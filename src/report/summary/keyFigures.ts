@@ -87,5 +87,5 @@ export function createKeyFigures({ symptoms, medicines, vitals }: ReportData): B
     ({ label, value, unit, detail }) =>
       markup`<div class="figure"><div class="muted">${label}</div><p><b>${value}</b> ${unit}</p><div class="muted">${detail}</div></div>`,
   );
-  return [createBlock('figures', FIGURES_HEIGHT, cells)];
+  return [createBlock('figures', FIGURES_HEIGHT, markup`<div>${cells}</div>`)];
 }

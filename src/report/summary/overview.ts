@@ -1,6 +1,7 @@
 import { formatShortDate } from '../../domain/dateFormat';
 import { toLocalDate } from '../../domain/dates';
-import { formatDecimal, getSum } from '../../domain/numbers';
+import { formatNutrient } from '../../domain/meals/nutrients';
+import { getSum } from '../../domain/numbers';
 import type { Visit } from '../../domain/records';
 import {
   reportSectionLabels,
@@ -19,6 +20,7 @@ import { wrapItems } from '../layout/wrapText';
 import type { ReportData, SymptomData } from '../reportData';
 
 const LABEL_WIDTH = 76;
+const MAX_CHANGE_COUNT = 2;
 
 function describeSymptoms({ recordedDates, entries }: SymptomData): string[] {
   if (recordedDates.length > 0) return [`記録した${recordedDates.length}日は、すべて「症状なし」`];
@@ -33,7 +35,13 @@ function describeMedicines({ medicines, changes }: DoseStatistics): string[] {
     medicines.length > 0 && `${medicines.length}種類`,
     sumCounts('total') > 0 &&
       `定期のお薬 予定${sumCounts('total')}回のうち 服用 ${sumCounts('taken')}・スキップ ${sumCounts('skipped')}・未記録 ${sumCounts('missed')}`,
-    changes.length > 0 && `開始・変更・終了 ${changes.length}件`,
+    ...changes
+      .slice(-MAX_CHANGE_COUNT)
+      .map(
+        ({ date, medication, description }) =>
+          `◆ ${formatShortDate(date)} ${medication.name} ${description}`,
+      ),
+    changes.length > MAX_CHANGE_COUNT && `ほかの変更 ${changes.length - MAX_CHANGE_COUNT}件`,
   ].filter((text) => text !== false);
 }
 
@@ -58,9 +66,10 @@ function describeVitals({
 const describeMeals = ({ days, means: { kcal, saltG } }: MealStatistics): string[] =>
   [
     days.length > 0 && `記録 ${days.length}日`,
-    kcal.mean !== undefined && `1日平均 ${formatDecimal(kcal.mean)} kcal（${kcal.dayCount}日分）`,
+    kcal.mean !== undefined &&
+      `1日平均 ${formatNutrient('kcal', kcal.mean)}（${kcal.dayCount}日分）`,
     saltG.mean !== undefined &&
-      `食塩相当量 ${formatDecimal(saltG.mean, 1)} g（${saltG.dayCount}日分）`,
+      `食塩相当量 ${formatNutrient('saltG', saltG.mean)}（${saltG.dayCount}日分）`,
   ].filter((text) => text !== false);
 
 function describeVisits(visits: Visit[]): string[] {

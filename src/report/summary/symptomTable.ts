@@ -34,7 +34,9 @@ export function createSymptomTable(
     return [
       symptom.label,
       formatFraction(symptomDayCount, recordedDates.length),
-      markup`<span class="share"><i style="width:${(100 * symptomDayCount) / recordedDates.length}%"></i></span>`,
+      [
+        markup`<span class="share"><i style="width:${(100 * symptomDayCount) / recordedDates.length}%"></i></span>`,
+      ],
       formatMean(meanSeverity),
       `${maximum.value}（${formatShortDate(maximum.date)}）`,
       formatFraction(before?.symptomDayCount ?? 0, previous.recordedDates.length),
