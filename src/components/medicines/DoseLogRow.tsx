@@ -1,3 +1,30 @@
+import { getStatusLabel } from '../../domain/medicines/medication';
+import { formatAmount } from '../../domain/medicines/regimenText';
 import type { DoseLog, Medication } from '../../domain/records';
+import { useIsNarrow } from '../../hooks/useFontScale';
+import { TimelineRow } from '../ui/TimelineRow';
+import { openDoseLog } from './doseRoutes';
+import { DoseStatusBadge } from './DoseStatusBadge';
+import { routeIcons } from './medicineIcons';
 
-export const DoseLogRow = (_props: { log: DoseLog; medication: Medication; at: string }) => null;
+interface DoseLogRowProps {
+  log: DoseLog;
+  medication: Medication;
+  at: string;
+}
+
+export function DoseLogRow({ log, medication: { name, route }, at }: DoseLogRowProps) {
+  const isNarrow = useIsNarrow();
+  const status = getStatusLabel(log.status, route);
+  return (
+    <TimelineRow
+      at={at}
+      icon={routeIcons[route]}
+      tone="medicine"
+      title={name}
+      subtitle={[isNarrow && status, formatAmount(log), log.note].filter(Boolean).join('・')}
+      trailing={!isNarrow && <DoseStatusBadge status={log.status} route={route} />}
+      onPress={() => openDoseLog(log)}
+    />
+  );
+}

@@ -122,3 +122,7 @@ export function recordDose(
 /** An answer can be changed for 24 hours after it was first given. */
 export const isLogEditable = (log: DoseLog, now: Date) =>
   now.getTime() - Date.parse(log.actedAt ?? log.updatedAt) < EDITABLE_MS;
+
+/** A dose of an earlier day is assumed to have been taken on time, and any other dose now. */
+export const getDefaultTakenTime = (dose: Dose, now: Date) =>
+  dose.status === 'missed' && dose.date < toLocalDate(now) ? new Date(dose.dueAt) : now;

@@ -50,6 +50,9 @@ const MISSED_AFTER_MS = 2 * 3_600_000;
 export const createDoseId = (medicationId: string, date: LocalDate, timeOfDay: string) =>
   `${medicationId}:${date}:${timeOfDay}`;
 
+export const isDoseId = (text: string) =>
+  /:\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01]):\d\d:\d\d$/.test(text);
+
 /** Returns the scheduled local date that a dose id holds. */
 export const getScheduledDate = (doseId: string): LocalDate => doseId.slice(-16, -6);
 
@@ -58,6 +61,7 @@ const getScheduledTime = (doseId: string) => doseId.slice(-5);
 export const isAnswered = ({ status }: { status: DoseStatus }) =>
   status === 'taken' || status === 'skipped';
 
+/** Returns the `date` of the dose that `log` belongs to. */
 function getLoggedDate(log: DoseLog, medication: Medication): LocalDate {
   const instant = (medication.route === 'infusion' && log.takenAt) || log.rescheduledAt;
   return instant ? toLocalDate(instant) : getScheduledDate(log.id);

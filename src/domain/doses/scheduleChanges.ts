@@ -1,7 +1,5 @@
 import { addDays, toInstant, toLocalDate, toTimeOfDay, type LocalDate } from '../dates';
 import type { DoseSchedule, Draft, Medication, RecordLocator } from '../records';
-import { moveDose } from './doseLogs';
-import { isAnswered, type Dose } from './doses';
 import {
   findVersionAt,
   getNextDoseDate,
@@ -18,6 +16,11 @@ export interface RecordChanges {
   saved: Draft[];
   deleted: RecordLocator[];
 }
+
+export const mergeChanges = (changes: readonly RecordChanges[]): RecordChanges => ({
+  saved: changes.flatMap((change) => change.saved),
+  deleted: changes.flatMap((change) => change.deleted),
+});
 
 export interface ChangeContext {
   now: Date;
@@ -74,7 +77,7 @@ export function isDeferredToTomorrow(
 }
 
 /** Starts `pattern` now, and discards the versions that have not begun, which would override it. */
-function startVersion(
+export function startVersion(
   schedules: readonly DoseSchedule[],
   medication: MedicationKey,
   pattern: DosePattern,
@@ -140,26 +143,4 @@ export function stopMedication(
   const pattern = { times: [], anchorDate: endDate };
   const { saved, deleted } = startVersion(schedules, medication, pattern, context);
   return { saved: [{ ...medication, endDate }, ...saved], deleted };
-}
-
-/** Moves `dose` to `date`, and counts the interval of the later doses from there. */
-export function moveSeries(
-  schedules: readonly DoseSchedule[],
-  dose: Dose,
-  date: LocalDate,
-  context: ChangeContext,
-): RecordChanges {
-  const { medication } = dose;
-  const regimen = listVersions(schedules, medication.id).at(-1);
-  if (!regimen?.intervalDays) throw new Error(`Medication ${medication.id} has no intervalDays`);
-
-  // An occurrence that is answered or has fallen due outlives its version, so the series follows it.
-  const isKept = isAnswered(dose) || dose.scheduledAt <= context.now.toISOString();
-  const anchorDate = isKept ? addDays(date, regimen.intervalDays) : date;
-  const changes = startVersion(schedules, medication, { ...regimen, anchorDate }, context);
-  if (!isKept && dose.log) changes.deleted.push(dose.log);
-  if (isKept && !isAnswered(dose)) {
-    changes.saved.push(moveDose(dose, toInstant(date, toTimeOfDay(dose.dueAt))));
-  }
-  return changes;
 }

@@ -22,7 +22,7 @@ export interface SchedulePeriod {
 
 const MAX_CLOCK_TIME = '9999';
 
-export const toClockTime = (date: LocalDate, timeOfDay: string): ClockTime =>
+const toClockTime = (date: LocalDate, timeOfDay: string): ClockTime =>
   `${date}T${timeOfDay}:00.000Z`;
 
 function getActivationTime({ activeFrom }: DoseSchedule): ClockTime {
@@ -67,6 +67,9 @@ export const findLatestRegimen = (schedules: readonly DoseSchedule[], medication
   listRegimenVersions(schedules, medication).at(-1);
 
 export const isAsNeeded = (pattern: DosePattern | undefined) => !pattern?.times.length;
+
+export const hasDosePerTime = (times: readonly DoseTime[]) =>
+  times.some((time) => time.dosePerTake !== times[0]?.dosePerTake);
 
 export const toWeekdayMask = (weekdays: readonly number[]) =>
   weekdays.reduce((mask, weekday) => mask | (1 << weekday), 0);

@@ -1,3 +1,5 @@
+import { toSearchKey } from '../catalog/searchKey';
+import type { Dose, DoseStatus } from '../doses/doses';
 import { createVersion, type ChangeContext } from '../doses/scheduleChanges';
 import type { Content, DoseSchedule, Draft, Medication } from '../records';
 import { toDosePattern, type Regimen } from './regimen';
@@ -16,28 +18,32 @@ export const routeLabels = {
 export const getTakeLabel = (route: Route) =>
   route === 'oral' ? '飲んだ' : route === 'infusion' ? '点滴した' : '使った';
 
-export const isActive = (medication: Medication) => medication.endDate === undefined;
+/** The label of the button that records several doses. */
+export const getTakeAllLabel = (doses: readonly Dose[]) =>
+  doses.every((dose) => dose.medication.route === 'oral') ? 'すべて飲んだ' : 'すべて記録';
 
-/** Folds width, case, hiragana and spaces, which vary between a statement and typed text. */
-const normalizeName = (name: string) =>
-  name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\s/g, '')
-    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + 0x60));
+export const getStatusLabel = (status: DoseStatus, route: Route) =>
+  ({
+    taken: route === 'oral' ? '服用済み' : route === 'infusion' ? '点滴済み' : '使用済み',
+    skipped: 'スキップ',
+    missed: '未記録',
+    pending: '予定',
+  })[status];
+
+export const isActive = (medication: Medication) => medication.endDate === undefined;
 
 const routePatterns: [RegExp, Route][] = [
   [/点滴/, 'infusion'],
-  [/注射|[皮静筋]下?注|注(\d|用|$)/, 'injection'],
+  [/注射|(皮下|静|筋)注|注(\d|用|$)/, 'injection'],
   [
-    /軟膏|クリーム|ローション|ゲル(?![ァ-ー])|テープ|パップ|貼付|外用|点[眼鼻耳]|坐[剤薬]|吸入/,
+    /軟膏|クリーム|ローション|ゲル(\d|$)|テープ|パップ|貼付|外用|点[眼鼻耳]|坐[剤薬]|吸入/,
     'topical',
   ],
 ];
 
 /** Returns the route that a product name states (`点滴静注` is an infusion), or else `oral`. */
 export function getDefaultRoute(name: string): Route {
-  const normalizedName = normalizeName(name);
+  const normalizedName = name.normalize('NFKC').replace(/\s/g, '');
   return routePatterns.find(([pattern]) => pattern.test(normalizedName))?.[1] ?? 'oral';
 }
 
@@ -46,12 +52,12 @@ export function findActiveDuplicate(
   medications: readonly Medication[],
   { name, drugCode }: Pick<Medication, 'name' | 'drugCode'>,
 ): Medication | undefined {
-  const normalizedName = normalizeName(name);
+  const nameKey = toSearchKey(name);
   return medications.find(
     (medication) =>
       isActive(medication) &&
       ((!!drugCode && medication.drugCode === drugCode) ||
-        normalizeName(medication.name) === normalizedName),
+        toSearchKey(medication.name) === nameKey),
   );
 }
 

@@ -3,14 +3,15 @@ import { sortBy } from '../collections';
 import { padTwoDigits, type LocalDate } from '../dates';
 import {
   getNextDoseDate,
+  hasDosePerTime,
   isAsNeeded,
   listWeekdays,
   toWeekdayMask,
   type DosePattern,
-  type DoseTime,
 } from '../doses/schedules';
 import { combineFields, parseNumber, parseText, type FieldResult, type FormResult } from '../input';
 import type { Medication } from '../records';
+import { formatTimeOfDay } from './regimenText';
 
 export const frequencyLabels = {
   daily: '毎日',
@@ -64,9 +65,6 @@ export function getFrequency(pattern: DosePattern | undefined): Frequency {
   if (pattern?.intervalDays) return 'interval';
   return pattern?.daysOfWeek ? 'weekdays' : 'daily';
 }
-
-export const hasDosePerTime = (times: readonly DoseTime[]) =>
-  times.some((time) => time.dosePerTake !== times[0]?.dosePerTake);
 
 export function toRegimenInput(
   medication: Medication,
@@ -134,7 +132,9 @@ function parseTimes(input: RegimenInput) {
   }
   const times = [];
   for (const { timeOfDay, dosePerTake } of sortBy(input.times, (time) => time.timeOfDay)) {
-    const amount = input.hasDosePerTime ? parseAmount(dosePerTake, `${timeOfDay}の量`) : undefined;
+    const amount = input.hasDosePerTime
+      ? parseAmount(dosePerTake, `${formatTimeOfDay(timeOfDay)}の量`)
+      : undefined;
     if (amount?.error !== undefined) return { error: amount.error };
     times.push({ timeOfDay, dosePerTake: amount?.value });
   }

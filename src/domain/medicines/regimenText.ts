@@ -1,7 +1,6 @@
 import { weekdayLabels } from '../dateFormat';
-import { isAsNeeded, listWeekdays, type DosePattern } from '../doses/schedules';
+import { hasDosePerTime, isAsNeeded, listWeekdays, type DosePattern } from '../doses/schedules';
 import type { Medication } from '../records';
-import { hasDosePerTime } from './regimen';
 
 type Amount = Pick<Medication, 'dosePerTake' | 'unit'>;
 
@@ -12,7 +11,7 @@ export const formatAmount = ({ dosePerTake, unit }: Partial<Amount>) =>
 /** `08:00` gives `8:00`. */
 export const formatTimeOfDay = (timeOfDay: string) => timeOfDay.replace(/^0/, '');
 
-/** `14日ごと`, `1日おき`, `毎週 月・木` or `毎日` */
+/** `14日ごと`, `1日おき`, `毎週月・木曜` or `毎日` */
 export function describeDays({ intervalDays, daysOfWeek }: DosePattern): string {
   if (intervalDays === 2) return '1日おき';
   if (intervalDays && intervalDays > 1) return `${intervalDays}日ごと`;
