@@ -113,6 +113,12 @@ const doseSchedule = z
     intervalDays: createIntegerField(limits.intervalDays).optional(),
     anchorDate: dateField,
     activeFrom: instantField,
+    utcOffsetMinutes: z
+      .int()
+      .min(-720)
+      .max(840)
+      .optional()
+      .describe('UTC offset of the phone at `activeFrom`.'),
   })
   .meta({ id: 'DoseSchedule' });
 
