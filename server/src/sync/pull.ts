@@ -7,6 +7,8 @@ import { formatCursor, parseCursor } from './cursor.js';
 type PageRow = { body_json: string; cursor: string; has_more: boolean };
 
 async function readPage(database: Database, accountId: string, sinceCursor: number) {
+  // With a constant limit, PostgreSQL sorts all remaining rows for each page of an account whose
+  // size it underestimates. A limit from a subquery makes it read the cursor index in order.
   const { rows } = await database.execute<PageRow>(sql`
     select body::text as body_json, cursor, has_more
     from (
@@ -17,7 +19,7 @@ async function readPage(database: Database, accountId: string, sinceCursor: numb
       where account_id = ${accountId} and cursor > ${sinceCursor}
       window by_cursor as (order by cursor rows unbounded preceding)
       order by cursor
-      limit ${requestLimits.pullRecordCount}
+      limit (select ${requestLimits.pullRecordCount}::integer)
     ) as page
     where preceding_size < ${requestLimits.pullByteCount}
     order by cursor`);
