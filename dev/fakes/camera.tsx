@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type {
   Camera,
@@ -12,8 +12,12 @@ import { createFakePermission } from './system';
 /** A camera and a photo library that return the JPEG files passed to `enqueueJpeg`, in order. */
 export function createFakePictureSource() {
   const pictures: Picture[] = [];
+  let detectionListener: CameraViewProps['onCodeDetected'];
 
-  function FakeCameraView({ ref }: CameraViewProps) {
+  function FakeCameraView({ ref, onCodeDetected }: CameraViewProps) {
+    useEffect(() => {
+      detectionListener = onCodeDetected;
+    }, [onCodeDetected]);
     useImperativeHandle(ref, () => ({
       takePicture: async () => {
         const picture = pictures.shift();
@@ -31,7 +35,9 @@ export function createFakePictureSource() {
       height: 960,
     });
 
-  const camera = { ...createFakePermission(), View: FakeCameraView, enqueueJpeg } satisfies Camera &
+  const camera = { ...createFakePermission(), View: FakeCameraView, enqueueJpeg,
+/** Reports a QR code in view, as the phone's scanner does. */
+ detectCode: () => detectionListener?.() } satisfies Camera &
     Record<string, unknown>;
   const photoPicker: PhotoPicker = {
     pickPicture: async () => pictures.shift(),

@@ -3,7 +3,7 @@ import { interpretDosage } from '../../src/domain/jahis/dosage';
 import type { ScanFailure } from '../../src/domain/jahis/scanError';
 import { emptyScanSession, type ScanSession } from '../../src/domain/jahis/scanSession';
 import { addPicture } from '../../src/services/scan/qrDecoder';
-import { resolveArgumentPath, runCommand } from './command';
+import { runCommand } from './command';
 
 const reasons: Record<Exclude<ScanFailure, 'alreadyScanned' | 'noDrugs'>, string> = {
   unreadable: 'unreadable: no QR code was found',
@@ -13,7 +13,7 @@ const reasons: Record<Exclude<ScanFailure, 'alreadyScanned' | 'noDrugs'>, string
 };
 
 function scanFile(session: ScanSession, file: string): ScanSession {
-  const jpeg = readFileSync(resolveArgumentPath(file));
+  const jpeg = readFileSync(file);
   try {
     return addPicture(session, jpeg);
   } catch (error) {

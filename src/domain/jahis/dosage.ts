@@ -18,6 +18,8 @@ export interface Dosage {
   /** One proposed `HH:mm` per dose of a dosing day. The code itself has no clock times. */
   times: string[];
   dosePerTake?: number;
+  /** The text gives different amounts for different times. */
+  hasUnequalDoses?: boolean;
   unit: string;
 }
 
@@ -60,8 +62,12 @@ const MIGALASTAT_PATTERN = /ガラフォルド|ミガーラスタット/;
 const AMOUNT = String.raw`\s*:?\s*(\d*\.?\d+)\s*(?:錠|カプセル|包|袋|単位|[CTg]|m[gLl])`;
 const PER_TAKE_AMOUNT_PATTERN = new RegExp(String.raw`(?<!\d)1回量?${AMOUNT}`, 'g');
 const TIMED_AMOUNT_PATTERN = new RegExp(`[朝昼夕晩夜前後時]${AMOUNT}`, 'g');
-const VARIABLE_AMOUNT_PATTERN = /不均等|漸[減増]|\d[~〜][\d.]+(錠|カプセル|包|C)/;
-const AMOUNT_LIST_PATTERN = /\([\d.]+(-[\d.]+)+\)|のみ(?!.{0,2}(くだ|下)さい)/;
+const VARIABLE_AMOUNT_PATTERN = /漸[減増]|\d[~〜][\d.]+(錠|カプセル|包|C)/;
+
+/** Matches 不均等, `(3-2-1)`, 朝のみ and an amount for one time, such as 朝1錠. */
+const statesUnequalDoses = (text: string) =>
+  /不均等|[\d.]-[\d.]+(-[\d.]|\))|[朝昼夕夜前後]のみ/.test(text) ||
+  findNumbers(text, TIMED_AMOUNT_PATTERN).length > 0;
 
 function proposeTimes(text: string, doseCount: number, isMigalastat: boolean): string[] {
   const namedTimings = findTimings(text);
@@ -79,12 +85,11 @@ function proposeTimes(text: string, doseCount: number, isMigalastat: boolean): s
 function deriveDose(quantity: number, doseCount: number, unit: string, text: string) {
   if (VARIABLE_AMOUNT_PATTERN.test(text)) return undefined;
   const dose = roundHalfUp(quantity / doseCount, 6);
-  const timedAmounts = findNumbers(text, TIMED_AMOUNT_PATTERN);
   if (doseCount > 1) {
     const isDivisible = Number.isInteger(roundHalfUp(dose / (unitSteps.get(unit) ?? 1), 6));
-    if (!isDivisible || timedAmounts.length > 0 || AMOUNT_LIST_PATTERN.test(text)) return undefined;
+    if (!isDivisible || statesUnequalDoses(text)) return undefined;
   }
-  const statedAmounts = [...timedAmounts, ...findNumbers(text, PER_TAKE_AMOUNT_PATTERN)];
+  const statedAmounts = [TIMED_AMOUNT_PATTERN, PER_TAKE_AMOUNT_PATTERN].flatMap((pattern) => findNumbers(text, pattern));
   return dose > 0 && statedAmounts.every((amount) => amount === dose) ? dose : undefined;
 }
 
@@ -113,6 +118,7 @@ export function interpretDosage(drug: ScannedDrug): Dosage {
     frequency: isMigalastat && frequency.kind === 'daily' ? { kind: 'unknown' } : frequency,
     times: proposeTimes(text, doseCount, isMigalastat),
     dosePerTake: isQuantityPerDay ? deriveDose(quantity, doseCount, unit, text) : undefined,
+    hasUnequalDoses: doseCount > 1 && statesUnequalDoses(text),
     unit,
   };
 }
