@@ -64,12 +64,13 @@ const isProductRow = (row: Row) =>
   !WITHDRAWN_CHANGE_TYPES.includes(row.changeType);
 
 function toProduct({ name, fullName, ...row }: Row): DrugProduct {
-  const appendedStrength = fullName.startsWith(`${name} `) ? fullName.slice(name.length + 1) : '';
+  // The full name may append a strength to the name, or a volume, which is not one.
+  const suffix = fullName.startsWith(`${name} `) ? fullName.slice(name.length + 1) : '';
   return {
     name,
     reading: row.reading || undefined,
     ingredient: row.genericName.replace('【般】', '') || undefined,
-    strength: appendedStrength || undefined,
+    strength: /^[\d,.]+(mg|μg|%)/.test(suffix) ? suffix : undefined,
     unit: row.unit || undefined,
     route: routes[row.dosageForm] ?? 'other',
     receiptCode: row.receiptCode,

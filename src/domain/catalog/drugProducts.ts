@@ -1,4 +1,6 @@
-import { getDefaultRoute, type Route } from '../medicines/medication';
+import { sortBy } from '../collections';
+import { getDefaultRoute, isActive, type Route } from '../medicines/medication';
+import type { Medication } from '../records';
 import type { SearchKeys } from './catalogSearch';
 
 /** One entry of the drug list. Text is in NFKC. */
@@ -37,6 +39,19 @@ export function mergeProducts(bundled: readonly DrugProduct[], imported: readonl
 
 export const isFabryProduct = ({ ingredient = '' }: DrugProduct) =>
   /アガルシダーゼ|ミガーラスタット/.test(ingredient);
+
+const MAX_PAST_PRODUCT_COUNT = 5;
+
+/** Returns the products of the most recently stopped medicines that are not active again. */
+export function listPastProducts(products: readonly DrugProduct[], medications: readonly Medication[]) {
+  const activeNames = new Set(medications.filter(isActive).map(({ name }) => name));
+  const stopped = sortBy(medications, ({ endDate = '' }) => endDate)
+    .reverse()
+    .filter(({ name }) => !activeNames.has(name));
+  const names = [...new Set(stopped.map(({ name }) => name))];
+  const matches = products.filter(({ name }) => names.includes(name));
+  return sortBy(matches, ({ name }) => names.indexOf(name)).slice(0, MAX_PAST_PRODUCT_COUNT);
+}
 
 export const getProductRoute = ({ name, route }: DrugProduct): Route =>
   route === 'injection' && getDefaultRoute(name) === 'infusion' ? 'infusion' : route;
