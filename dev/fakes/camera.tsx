@@ -35,10 +35,13 @@ export function createFakePictureSource() {
       height: 960,
     });
 
-  const camera = { ...createFakePermission(), View: FakeCameraView, enqueueJpeg,
-/** Reports a QR code in view, as the phone's scanner does. */
- detectCode: () => detectionListener?.() } satisfies Camera &
-    Record<string, unknown>;
+  const camera = {
+    ...createFakePermission(),
+    View: FakeCameraView,
+    enqueueJpeg,
+    /** Reports a QR code in view, as the phone's scanner does. */
+    detectCode: () => detectionListener?.(),
+  } satisfies Camera & Record<string, unknown>;
   const photoPicker: PhotoPicker = {
     pickPicture: async () => pictures.shift(),
     encodeJpeg: async (picture) => fromDataUri(picture.uri),

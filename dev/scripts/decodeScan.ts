@@ -44,7 +44,12 @@ runCommand(() => {
 
   const drugs = (session.drugs ?? []).map((drug) => {
     const { dosePerTake = null, unit } = interpretDosage(drug);
-    return { name: drug.name, dispensedOn: drug.dispensedOn ?? null, dosePerTake, unit: unit || null };
+    return {
+      name: drug.name,
+      dispensedOn: drug.dispensedOn ?? null,
+      dosePerTake,
+      unit: unit || null,
+    };
   });
   console.log(JSON.stringify({ drugs }, null, 2));
 });

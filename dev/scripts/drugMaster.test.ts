@@ -67,7 +67,10 @@ test('an empty file is rejected', () => {
 
 describe('extractOnlyFile', () => {
   // One deflated entry, y.csv, that holds "0,Y" ten times.
-  const archive = Buffer.from('UEsDBBQAAAAIANMdKl64LWpNBwAAAB4AAAAFAAAAeS5jc3Yz0Ik0wI0AUEsBAhQDFAAAAAgA0x0qXrgtak0HAAAAHgAAAAUAAAAAAAAAAAAAAIABAAAAAHkuY3N2UEsFBgAAAAABAAEAMwAAACoAAAAAAA==', 'base64');
+  const archive = Buffer.from(
+    'UEsDBBQAAAAIANMdKl64LWpNBwAAAB4AAAAFAAAAeS5jc3Yz0Ik0wI0AUEsBAhQDFAAAAAgA0x0qXrgtak0HAAAAHgAAAAUAAAAAAAAAAAAAAIABAAAAAHkuY3N2UEsFBgAAAAABAAEAMwAAACoAAAAAAA==',
+    'base64',
+  );
 
   test('returns the content of the entry', () => {
     expect(extractOnlyFile(archive).toString()).toBe('0,Y'.repeat(10));

@@ -5,6 +5,7 @@ import type { Draft } from '../../src/domain/records';
 import type { PermissionStatus } from '../../src/services/device/system';
 import { fillField, pressButton, pressControl } from '../support/actions';
 import { createPhone, renderApp } from '../support/renderApp';
+import { runWithoutBuffer } from '../support/runWithoutBuffer';
 
 const activeTegretol: Draft = {
   entityType: 'medication',
@@ -45,6 +46,8 @@ async function searchDrugs(query: string, records: Draft[] = []) {
 }
 
 describe('scan', () => {
+  beforeAll(() => void runWithoutBuffer(() => jest.requireActual('@exodus/bytes/encoding.js')));
+
   test('acceptance 4: a code with 2 drugs lists them with the date and creates 2 scanned medicines', async () => {
     const { scanPicture, readMedications } = await openScan();
     await scanPicture('two-drugs');

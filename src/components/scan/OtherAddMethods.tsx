@@ -22,7 +22,12 @@ export function OtherAddMethods({ onPickPicture }: { onPickPicture(): unknown })
           title="名前で検索する"
           onPress={() => router.replace('/medicine/search')}
         />
-        <ListRow icon="pencil-outline" tone="medicine" title="手入力する" onPress={openManualEntry} />
+        <ListRow
+          icon="pencil-outline"
+          tone="medicine"
+          title="手入力する"
+          onPress={openManualEntry}
+        />
       </RowGroup>
     </Section>
   );

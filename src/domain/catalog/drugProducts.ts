@@ -43,7 +43,10 @@ export const isFabryProduct = ({ ingredient = '' }: DrugProduct) =>
 const MAX_PAST_PRODUCT_COUNT = 5;
 
 /** Returns the products of the most recently stopped medicines that are not active again. */
-export function listPastProducts(products: readonly DrugProduct[], medications: readonly Medication[]) {
+export function listPastProducts(
+  products: readonly DrugProduct[],
+  medications: readonly Medication[],
+) {
   const activeNames = new Set(medications.filter(isActive).map(({ name }) => name));
   const stopped = sortBy(medications, ({ endDate = '' }) => endDate)
     .reverse()
@@ -58,4 +61,6 @@ export const getProductRoute = ({ name, route }: DrugProduct): Route =>
 
 /** The line under a product's name. */
 export const describeProduct = ({ isOtc, ingredient, strength }: DrugProduct) =>
-  isOtc ? '市販薬' : [ingredient?.replace(/\(遺伝子組換え\).*/, ''), strength].filter(Boolean).join('・');
+  isOtc
+    ? '市販薬'
+    : [ingredient?.replace(/\(遺伝子組換え\).*/, ''), strength].filter(Boolean).join('・');

@@ -89,7 +89,9 @@ function deriveDose(quantity: number, doseCount: number, unit: string, text: str
     const isDivisible = Number.isInteger(roundHalfUp(dose / (unitSteps.get(unit) ?? 1), 6));
     if (!isDivisible || statesUnequalDoses(text)) return undefined;
   }
-  const statedAmounts = [TIMED_AMOUNT_PATTERN, PER_TAKE_AMOUNT_PATTERN].flatMap((pattern) => findNumbers(text, pattern));
+  const statedAmounts = [TIMED_AMOUNT_PATTERN, PER_TAKE_AMOUNT_PATTERN].flatMap((pattern) =>
+    findNumbers(text, pattern),
+  );
   return dose > 0 && statedAmounts.every((amount) => amount === dose) ? dose : undefined;
 }
 

@@ -101,13 +101,34 @@ test('a drug without a name is an error, not a lost drug', () => {
 });
 
 describe('for any payload', () => {
-  const fragments = ['分0', '分3', '1日99回', '0時間毎', '隔日', '朝', '1回2錠', '月曜', '__proto__'];
+  const fragments = [
+    '分0',
+    '分3',
+    '1日99回',
+    '0時間毎',
+    '隔日',
+    '朝',
+    '1回2錠',
+    '月曜',
+    '__proto__',
+  ];
   const field = fc.oneof(
     fc.constantFrom('', '1', '2', '3', '-1', '1e9', 'R090108', '99999999', 'constructor', '錠'),
     fc.array(fc.constantFrom(...fragments), { maxLength: 3 }).map((words) => words.join(' ')),
     fc.string({ unit: 'binary' }),
   );
-  const recordNumber = fc.constantFrom('3', '5', '11', '51', '55', '201', '281', '301', '311', '911');
+  const recordNumber = fc.constantFrom(
+    '3',
+    '5',
+    '11',
+    '51',
+    '55',
+    '201',
+    '281',
+    '301',
+    '311',
+    '911',
+  );
   const line = fc
     .tuple(recordNumber, fc.constantFrom('1', '2'), fc.array(field, { maxLength: 8 }))
     .map((fields) => fields.flat().join());
@@ -135,7 +156,8 @@ describe('for any payload', () => {
   test("the patient's name and birth date reach neither the result nor an error", () => {
     const property = fc.property(payload, (text) => {
       const withPatient = text.replace('\r\n', '\r\n1,手帳花子,2,19850412\r\n');
-      const output = findError(withPatient)?.toString() ?? JSON.stringify(parsePayload(withPatient));
+      const output =
+        findError(withPatient)?.toString() ?? JSON.stringify(parsePayload(withPatient));
       expect(output).not.toMatch(/手帳花子|19850412/);
     });
     fc.assert(property, parameters);

@@ -64,7 +64,8 @@ const isSameRecord = (left?: NotebookRecord, right?: NotebookRecord) =>
 /** Counts the leading records of `part` that repeat `earlier`, when `part` restarts the payload. */
 function countRepeatedRecords(earlier: readonly NotebookRecord[], part: readonly NotebookRecord[]) {
   const firstNumber = part[0]?.[0];
-  if (firstNumber !== recordNumbers.dispensingDate && firstNumber !== recordNumbers.otcDrug) return 0;
+  if (firstNumber !== recordNumbers.dispensingDate && firstNumber !== recordNumbers.otcDrug)
+    return 0;
 
   const start = earlier.findIndex(
     (record, index) => isSameRecord(record, part[0]) && isSameRecord(earlier[index + 1], part[1]),

@@ -142,7 +142,8 @@ export function createReviewItems(
       drug,
       details,
       duplicate,
-      isSelected: isNewest && isMedicine(drug) && isSelectable({ duplicate }) && drug === namesakes[0],
+      isSelected:
+        isNewest && isMedicine(drug) && isSelectable({ duplicate }) && drug === namesakes[0],
       hasFrequency: dosage.frequency.kind !== 'unknown',
       regimen: proposeRegimen(dosage, details.route, context.today),
     };
@@ -150,7 +151,9 @@ export function createReviewItems(
 }
 
 export const parseReviewItem = (item: ReviewItem): FormResult<Regimen> =>
-  item.hasFrequency ? parseRegimenInput(item.regimen) : { errors: { frequency: '使う日を選んでください' } };
+  item.hasFrequency
+    ? parseRegimenInput(item.regimen)
+    : { errors: { frequency: '使う日を選んでください' } };
 
 /** Returns the selected medicines, or one message per incomplete item, keyed by its index. */
 export function parseReviewItems(items: readonly ReviewItem[]): FormResult<ConfirmedMedicine[]> {

@@ -37,7 +37,10 @@ const url = createSymbol('https://example.com/');
 
 test('record 911 parts give the same drugs wherever they are cut', () => {
   const property = fc.property(fc.nat(LINES.length), (cut) => {
-    const session = scanPictures(createPart(2, LINES.slice(cut)), createPart(1, LINES.slice(0, cut)));
+    const session = scanPictures(
+      createPart(2, LINES.slice(cut)),
+      createPart(1, LINES.slice(0, cut)),
+    );
     expect(session.drugs).toEqual(DRUGS);
   });
   fc.assert(property, { seed: 20270110 });

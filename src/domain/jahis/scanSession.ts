@@ -78,7 +78,8 @@ export function addSymbols(
   const allSymbols = [...session.symbols, ...foundSymbols].filter(
     (symbol, index, all) => all.findIndex((other) => isSameSymbol(other, symbol)) === index,
   );
-  if (allSymbols.length === session.symbols.length) return { ...session, failure: 'alreadyScanned' };
+  if (allSymbols.length === session.symbols.length)
+    return { ...session, failure: 'alreadyScanned' };
 
   // Only the first symbol of a set shows its kind.
   const sets = [...groupBy(allSymbols, getSetKey).values()];

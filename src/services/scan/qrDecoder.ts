@@ -9,7 +9,8 @@ const RAW_BYTE_OFFSET = 0xf700;
 const BYTE_RUN_PATTERN = /[\0-\x7f\uf700-\uf7ff]+/g;
 
 const symbolDecoder = new Decoder({
-  decode: (bytes) => Array.from(bytes, (byte) => String.fromCharCode(RAW_BYTE_OFFSET + byte)).join(''),
+  decode: (bytes) =>
+    Array.from(bytes, (byte) => String.fromCharCode(RAW_BYTE_OFFSET + byte)).join(''),
 });
 
 /** Decodes raw bytes together with adjacent alphanumeric segments. Kanji segments are text already. */
