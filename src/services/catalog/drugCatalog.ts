@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- `require` defers loading to first use. */
 import { mergeProducts, type DrugProduct } from '../../domain/catalog/drugProducts';
 
+/** `require` defers loading from start-up to the first call. */
 export const loadBundledProducts = (): DrugProduct[] =>
   require('../../../assets/drugs/bundled.json');
 
