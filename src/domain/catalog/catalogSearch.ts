@@ -46,22 +46,21 @@ export async function buildSearchIndex<Item>(
 function createRanking(words: readonly string[]) {
   const phrase = words.join('');
   const [firstWord = ''] = words;
+  const primaryStart = PRIMARY + firstWord;
+  const secondaryStart = SECONDARY + firstWord;
   const patterns = [
-    ...new Set([
-      PRIMARY + phrase + PRIMARY,
-      SECONDARY + phrase + SECONDARY,
-      PRIMARY + phrase,
-      PRIMARY + firstWord,
-      SECONDARY + firstWord,
-    ]),
+    PRIMARY + phrase + PRIMARY,
+    SECONDARY + phrase + SECONDARY,
+    PRIMARY + phrase,
+    primaryStart,
+    secondaryStart,
   ];
   return (text: string) => {
-    let rank = 0;
-    for (const pattern of patterns) {
-      if (text.includes(pattern)) return rank;
-      rank++;
+    if (text.includes(primaryStart) || text.includes(secondaryStart)) {
+      return patterns.findIndex((pattern) => text.includes(pattern));
     }
-    return text.indexOf(firstWord) < text.indexOf(SECONDARY) ? rank : rank + 1;
+    const isInPrimaryKey = text.indexOf(firstWord) < text.indexOf(SECONDARY);
+    return patterns.length + (isInPrimaryKey ? 0 : 1);
   };
 }
 
