@@ -1,3 +1,4 @@
+import { SignOutButton } from '../components/auth/SignOutButton';
 import { StackScreen } from '../components/layout/StackScreen';
 import { ProfileFields } from '../components/profiles/ProfileFields';
 import { AppText } from '../components/ui/AppText';
@@ -19,6 +20,7 @@ export default function SetupRoute() {
         ご家族はあとから追加できます。ここで入力した内容は、診察レポートの見出しに使います。
       </AppText>
       <ProfileFields form={form} />
+      <SignOutButton />
     </StackScreen>
   );
 }

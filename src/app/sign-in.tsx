@@ -3,12 +3,21 @@ import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSignIn } from '../hooks/useSession';
+import { useSessionStore } from '../stores/sessionStore';
 
 export default function SignInRoute() {
   const { identityProviders } = useRuntime();
   const signIn = useSignIn();
+  const isExpired = useSessionStore((state) => state.isExpired);
   return (
     <WelcomeScreen>
+      {isExpired && !signIn.isError && (
+        <Banner
+          icon="account-clock-outline"
+          tone="medicine"
+          message="サインインの有効期限が切れました。記録はこの端末に残っています。同じアカウントでサインインしてください。"
+        />
+      )}
       {signIn.isError && (
         <Banner
           icon="wifi-alert"

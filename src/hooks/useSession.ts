@@ -1,38 +1,127 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { create } from 'axios';
-import { useSessionStore } from '../stores/sessionStore';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { deleteAccount, resumeSession, signIn, signOut } from '../services/account/session';
+import { getFailureKind } from '../services/api/failureKind';
 import type { IdentityProvider } from '../services/device/identity';
-import type { components } from '../types/api';
+import type { Runtime } from '../services/runtime';
+import { countUnsyncedItems } from '../services/sync/syncSummary';
+import { requestConfirmation } from '../stores/confirmationStore';
+import { usePreferenceStore } from '../stores/preferenceStore';
+import { useSelectedDateStore } from '../stores/selectedDateStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { hideToast, showToast } from '../stores/toastStore';
+import { useAction } from './useAction';
 import { loadPreferences } from './usePreferences';
 import { useRuntime } from './useRuntime';
 
+const ERASURE_FAILURE_MESSAGE =
+  'この端末のデータを消しきれませんでした。アプリを開き直してください';
+
 /** Opens the store and resumes the cached session. It makes no request. */
 export function useStartup() {
-  const { recordStore, tokenStorage } = useRuntime();
+  const runtime = useRuntime();
   return useQuery({
     queryKey: ['startup'],
     queryFn: async () => {
-      const accountId = await recordStore.open();
-      const token = await tokenStorage.readToken();
-      await loadPreferences(recordStore);
-      if (accountId && token) useSessionStore.setState({ session: { accountId, token } });
+      const sessionState = await resumeSession(runtime);
+      await loadPreferences(runtime.recordStore);
+      useSessionStore.setState(sessionState);
       return true;
     },
   });
 }
 
+/** Returns the sentence that warns of the loss, or `''` when everything is synced. */
+async function describeUnsyncedLoss(runtime: Runtime) {
+  try {
+    const count = await countUnsyncedItems(runtime);
+    return count === 0 ? '' : `まだ同期していない記録や写真が${count}件あり、元には戻せません。`;
+  } catch {
+    // A corrupt value must not prevent the sign-out that removes it.
+    return '同期していない記録がある場合、元には戻せません。';
+  }
+}
+
+async function confirmAccountSwitch(runtime: Runtime) {
+  return requestConfirmation({
+    title: '前回とは別のアカウントです',
+    message: `切り替えると、前のアカウントの記録・写真・アラームをこの端末から削除します。${await describeUnsyncedLoss(runtime)}`,
+    confirmLabel: '削除して切り替える',
+    isDestructive: true,
+  });
+}
+
 export function useSignIn() {
-  const { recordStore, server, tokenStorage } = useRuntime();
+  const runtime = useRuntime();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (provider: IdentityProvider) => {
       const credential = await provider.requestCredential();
       if (credential === undefined) return;
-      const { data: session } = await create({ ...server, timeout: 10_000 }).post<
-        components['schemas']['SignInResponse']
-      >('/auth/signin', { credential });
-      await recordStore.setAccountId(session.accountId);
-      await tokenStorage.writeToken(session.token);
-      useSessionStore.setState({ session });
+      const session = await signIn(runtime, credential, () => confirmAccountSwitch(runtime));
+      if (!session) return;
+      queryClient.removeQueries({ type: 'inactive' });
+      await loadPreferences(runtime.recordStore);
+      useSessionStore.setState({ session, isExpired: false });
     },
   });
+}
+
+/** Also drops the undo toast, which could write a record of this account to the erased store. */
+function resetAccountState() {
+  hideToast();
+  useSessionStore.setState(useSessionStore.getInitialState(), true);
+  usePreferenceStore.setState(usePreferenceStore.getInitialState(), true);
+  useSelectedDateStore.setState(useSelectedDateStore.getInitialState(), true);
+}
+
+export function useSignOut() {
+  const runtime = useRuntime();
+  return useAction(async () => {
+    const lossWarning = await describeUnsyncedLoss(runtime);
+    const isConfirmed = await requestConfirmation({
+      title: 'サインアウトしますか？',
+      message: `この端末から、記録・写真・PDF・アラーム・カレンダーの予定を削除します。${
+        lossWarning || '同期済みの記録は、もう一度サインインすると戻ります。'
+      }`,
+      confirmLabel: lossWarning ? '削除してサインアウト' : 'サインアウトする',
+      isDestructive: lossWarning !== '',
+    });
+    if (isConfirmed) await signOut(runtime, resetAccountState);
+  }, ERASURE_FAILURE_MESSAGE);
+}
+
+export function useDeleteAccount() {
+  const runtime = useRuntime();
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(runtime, resetAccountState),
+    onSuccess: () => showToast('アカウントを削除しました'),
+    onError: (error) => {
+      const failure = getFailureKind(error);
+      if (failure === 'device') showToast(ERASURE_FAILURE_MESSAGE);
+      if (failure === 'unauthorized') {
+        showToast('アカウントを削除するには、もう一度サインインしてください');
+        expireSession(runtime);
+      }
+    },
+  });
+
+  async function confirmAndDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: '本当に削除しますか？',
+      message: 'ご家族の分を含むすべての記録が消え、元には戻せません。',
+      confirmLabel: 'すべて削除する',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return { confirmAndDelete, isDeleting: deletion.isPending, hasFailed: deletion.isError };
+}
+
+/** Returns to the sign-in screen and keeps the records, so that the same account can resume. */
+export function expireSession({ tokenStorage }: Runtime) {
+  if (!useSessionStore.getState().session) return;
+  useSessionStore.setState({ session: undefined, isExpired: true });
+  // A token that remains is refused again after the next start.
+  tokenStorage.deleteToken().catch(() => undefined);
 }

@@ -5,7 +5,7 @@ import { StatusScreen } from '../layout/StatusScreen';
 import { QueryView } from '../ui/QueryView';
 
 export function RootNavigator() {
-  const isSignedIn = useSessionStore((state) => state.session !== undefined);
+  const session = useSessionStore((state) => state.session);
   const profilesQuery = useProfilesQuery();
   if (!profilesQuery.data) {
     return (
@@ -15,16 +15,20 @@ export function RootNavigator() {
     );
   }
 
+  const isRestored = session?.isRestored === true;
   const hasProfile = profilesQuery.data.length > 0;
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={isSignedIn && hasProfile}>
+      <Stack.Protected guard={isRestored && hasProfile}>
         <Stack.Screen name="(diary)" />
       </Stack.Protected>
-      <Stack.Protected guard={isSignedIn && !hasProfile}>
+      <Stack.Protected guard={isRestored && !hasProfile}>
         <Stack.Screen name="setup" />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
+      <Stack.Protected guard={session !== undefined && !isRestored}>
+        <Stack.Screen name="restore" />
+      </Stack.Protected>
+      <Stack.Protected guard={session === undefined}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>

@@ -1,1 +1,6 @@
-export const SyncTasks = () => null;
+import { useBackgroundSync } from '../../hooks/useSync';
+
+export function SyncTasks() {
+  useBackgroundSync();
+  return null;
+}
