@@ -41,7 +41,7 @@ function createLongNotes(today: string): Draft[] {
   const texts = [
     repeatTo('朝から手足の先が焼けるように痛み、「冷やす」と少し楽になった。', 1000),
     repeatTo('WWWW MMMM @@@@ <b>pain</b> & 38.5℃ https://example.com/a/very/long/path ', 1000),
-    repeatTo('痛い\n', 1000),
+    repeatTo('朝：足の裏が熱い\n昼：少し楽\n\n夜：指先がしびれて眠れない\n', 1000),
   ];
   return texts.flatMap((text, index): Draft[] => {
     const base = { id: `long-${index}`, profileId: sampleParent.id };

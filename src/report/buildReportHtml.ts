@@ -29,7 +29,11 @@ const sectionBuilders = [
 export function buildReportHtml(records: ReportRecords, options: ReportOptions, now: Date): string {
   const data = getReportData(records, options, now);
   const sections = sectionBuilders.flatMap((createSections) => createSections(data));
-  const pages = [createSummaryPage(data), ...paginateSections(sections)];
+  // Without any record, the summary already says so for each section.
+  const detailPages = sections.every((section) => section.isEmpty)
+    ? []
+    : paginateSections(sections);
+  const pages = [createSummaryPage(data), ...detailPages];
   const runningHeader = markup`<header class="running"><b>${formatName(data.profile)}</b><span>${formatPeriod(data.range)}</span></header>`;
 
   const body = pages.map((blocks, index) => {

@@ -89,13 +89,17 @@ export function parseSymptomEntryInput(
 }
 
 /** `手足の痛み 6、頭痛 3`, or the kind of an entry without items. */
-export function describeSymptomItems(entry: SymptomEntry, symptoms: readonly Symptom[]): string {
+export function describeSymptomItems(
+  entry: SymptomEntry,
+  symptoms: readonly Symptom[],
+  separator = '、',
+): string {
   if (entry.items.length === 0) return entry.symptomFree ? '症状なし' : '症状のメモ';
   return entry.items
     .map(
       ({ symptomTypeId, severity }) => `${findSymptom(symptoms, symptomTypeId).label} ${severity}`,
     )
-    .join('、');
+    .join(separator);
 }
 
 /** Whether the entry makes its day a recorded day. A text-only entry does not. */

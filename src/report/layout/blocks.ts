@@ -16,6 +16,7 @@ export interface Section {
   /** One line beside the title. */
   note?: string;
   blocks: Block[];
+  isEmpty?: boolean;
 }
 
 const PARAGRAPH_SPACING = 6;
@@ -43,6 +44,7 @@ export const createHeading = (title: string, note?: string) =>
 
 export const createEmptySection = (title: string): Section => ({
   title,
+  isEmpty: true,
   blocks: [createBlock('empty', 2 * LINE_HEIGHT, 'この期間の記録はありません')],
 });
 

@@ -41,6 +41,7 @@ th, th.bold { border-color: ${inks.navy}; color: ${inks.muted}; font-weight: 400
 .continued td { padding: 0 ${CELL_PADDING}px; border: 0; position: relative; top: 3px }
 .grid .day { padding: 3px 0; border-left: 1px solid ${inks.rule}; text-align: center; vertical-align: middle }
 .grid th.day { font-size: ${AXIS_FONT_SIZE}px; line-height: 13px; vertical-align: bottom }
+.grid .filler { padding: 0 }
 .grid .unrecorded { color: ${inks.stem} } .grid .treatment { color: ${inks.treatment} }
 .share { display: block; height: 9px; margin-top: 5px; background: #E1E5EB }
 .share i { display: block; height: 100%; background: ${inks.navy} }
@@ -48,7 +49,7 @@ th, th.bold { border-color: ${inks.navy}; color: ${inks.muted}; font-weight: 400
 .masthead { display: flex; justify-content: space-between; align-items: flex-end; padding-bottom: 10px; border-bottom: 3px solid ${inks.navy} }
 .masthead .period { font-size: 14px; line-height: 22px; font-weight: 700 }
 .overview { display: flex; padding: 3px 0 3px ${CELL_PADDING}px; border-top: 1px solid ${inks.rule} }
-.questions { padding: 7px 14px; border: 1px solid ${inks.stem}; border-radius: 6px; font-size: 14px; line-height: 21px }
+.questions { padding: 7px 14px; border: 1px solid ${inks.stem}; border-radius: 6px }
 .questions li { list-style-position: outside; margin-left: 20px }
 .figures { padding-top: 14px }
 .figures > div { display: flex; height: 100%; border: 1px solid ${inks.stem}; border-radius: 6px }

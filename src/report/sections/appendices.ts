@@ -66,7 +66,7 @@ function createNoteSection({ symptoms, meals, diaryNotes, range }: ReportData): 
     .map((entry) => ({
       at: entry.occurredAt,
       subject: [
-        describeSymptomItems(entry, symptoms.catalog),
+        describeSymptomItems(entry, symptoms.catalog, '\n'),
         entry.mood && `気分 ${formatMood(entry.mood)}`,
       ]
         .filter(Boolean)
@@ -89,7 +89,7 @@ function createNoteSection({ symptoms, meals, diaryNotes, range }: ReportData): 
   if (notes.length === 0) return createEmptySection(title);
   const columns = [
     { label: '日時', width: 126 },
-    { label: '記録', width: 190, className: 'muted' },
+    { label: '記録', width: 140, className: 'muted' },
     { label: '内容' },
   ];
   return {

@@ -17,6 +17,7 @@ import type { ReportData, SymptomData } from '../reportData';
 
 const MAX_DAILY_COLUMN_COUNT = 31;
 const MIN_LABEL_WIDTH = 171;
+const MAX_LABEL_WIDTH = 250;
 const MAX_CELL_WIDTH = 64;
 const HEADER_HEIGHT = 46;
 /** Darker for a higher severity, which stays readable in grayscale. */
@@ -62,7 +63,12 @@ function createValueCells(
   });
 }
 
-function createHeader(periods: DateRange[], isWeekly: boolean, cellWidth: number): Block {
+function createHeader(
+  periods: DateRange[],
+  isWeekly: boolean,
+  labelWidth: number,
+  cellWidth: number,
+): Block {
   const cells = periods.map(({ from }, index) => {
     const month = from.slice(5, 7);
     const monthLabel = periods[index - 1]?.from.slice(5, 7) === month ? '' : `${Number(month)}月`;
@@ -75,7 +81,7 @@ function createHeader(periods: DateRange[], isWeekly: boolean, cellWidth: number
   });
   return {
     height: HEADER_HEIGHT,
-    html: markup`<thead class="grid"><tr style="height:${HEADER_HEIGHT}px"><th></th>${cells}</tr></thead>`,
+    html: markup`<thead class="grid"><tr style="height:${HEADER_HEIGHT}px"><th style="width:${labelWidth}px"></th>${cells}<th class="filler"></th></tr></thead>`,
   };
 }
 
@@ -94,29 +100,24 @@ export function createSymptomGrid(
     ? listWeeks(range)
     : listDates(range).map((date) => ({ from: date, to: date }));
   const recordedDates = new Set(symptoms.recordedDates);
-  const columns = periods
-    .map(listDates)
-    .map((dates) => ({
-      dates,
-      recordedDayCount: dates.filter((date) => recordedDates.has(date)).length,
-    }));
+  const columns = periods.map(listDates).map((dates) => ({
+    dates,
+    recordedDayCount: dates.filter((date) => recordedDates.has(date)).length,
+  }));
   const cellWidth = Math.min(
     Math.floor((CONTENT_WIDTH - MIN_LABEL_WIDTH) / columns.length),
     MAX_CELL_WIDTH,
   );
-  const tableHeader = createHeader(periods, isWeekly, cellWidth);
+  const labelWidth = Math.min(CONTENT_WIDTH - cellWidth * columns.length, MAX_LABEL_WIDTH);
+  const tableHeader = createHeader(periods, isWeekly, labelWidth, cellWidth);
 
   function createRow(labelParts: string[], cells: HtmlChild): Block {
-    const lines = wrapItems(
-      labelParts,
-      '',
-      CONTENT_WIDTH - cellWidth * columns.length - 2 * CELL_PADDING,
-    );
+    const lines = wrapItems(labelParts, '', labelWidth - 2 * CELL_PADDING);
     const height = lines.length * LINE_HEIGHT + ROW_SPACING;
     return {
       height,
       tableHeader,
-      html: markup`<tr class="grid" style="height:${height}px"><td>${joinLines(lines)}</td>${cells}</tr>`,
+      html: markup`<tr class="grid" style="height:${height}px"><td>${joinLines(lines)}</td>${cells}<td class="filler"></td></tr>`,
     };
   }
 
@@ -148,14 +149,16 @@ export function createSymptomGrid(
       ),
     );
   }
-  blocks.push(
-    createRow(
-      ['気分'],
-      createValueCells(columns, symptoms.mood.dailyValues, (values) =>
-        createCell(formatDecimal(getMean(values) ?? 0)),
+  if (symptoms.mood.dailyValues.length > 0) {
+    blocks.push(
+      createRow(
+        ['気分'],
+        createValueCells(columns, symptoms.mood.dailyValues, (values) =>
+          createCell(formatDecimal(getMean(values) ?? 0)),
+        ),
       ),
-    ),
-  );
+    );
+  }
 
   const unit = isWeekly ? '週' : '日';
   blocks.push(

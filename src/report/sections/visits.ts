@@ -5,25 +5,23 @@ import { createTable } from '../layout/table';
 import type { ReportData } from '../reportData';
 
 const columns = [
-  { label: '日時', width: 130 },
+  { label: '日時', width: 126 },
   { label: '種類', width: 80, className: 'bold' },
-  { label: '医療機関', width: 190 },
-  { label: '目的とメモ' },
+  { label: '医療機関・目的・メモ' },
 ];
 
-const joinTexts = (texts: (string | false | undefined)[]) => texts.filter(Boolean).join('\n');
+const joinTexts = (texts: (string | false | undefined)[], separator = '\n') =>
+  texts.filter(Boolean).join(separator);
 
 export function createVisitSections({ visits }: ReportData): Section[] {
   if (!visits) return [];
   if (visits.length === 0) return [createEmptySection('通院')];
-  const rows = visits.map((visit) => [
-    formatDateTime(visit.startAt),
-    joinTexts([
-      visitTypeLabels[visit.visitType],
-      visit.status !== 'done' && visitStatusLabels[visit.status],
-    ]),
-    joinTexts([visit.facility, visit.department]),
-    joinTexts([visit.purpose, visit.notes]),
-  ]);
+  const rows = visits.map(
+    ({ startAt, visitType, status, facility, department, purpose, notes }) => [
+      formatDateTime(startAt),
+      joinTexts([visitTypeLabels[visitType], status !== 'done' && visitStatusLabels[status]]),
+      joinTexts([joinTexts([facility, department, purpose && `（${purpose}）`], ' '), notes]),
+    ],
+  );
   return [{ title: '通院', blocks: createTable(columns, rows) }];
 }

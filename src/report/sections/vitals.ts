@@ -19,7 +19,7 @@ import type { ReportData } from '../reportData';
 const PRESSURE_NOTE =
   '● 上（最高）　○ 下（最低）　mmHg。朝は4〜12時、晩は19〜翌2時の測定の、日ごとの平均';
 
-function createPressureSections({ pressure }: VitalStatistics, range: DateRange): Section[] {
+export function createPressureSections({ pressure }: VitalStatistics, range: DateRange): Section[] {
   const windows = vitalWindows.filter((window) => pressure[window].days.length > 0);
   if (windows.length === 0) return [];
 

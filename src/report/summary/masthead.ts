@@ -4,13 +4,12 @@ import { sexLabels } from '../../domain/profiles';
 import { formatName, formatPeriod, toSingleLine } from '../format';
 import { createBlock, createHeading, joinLines, type Block } from '../layout/blocks';
 import { markup } from '../layout/html';
-import { CONTENT_WIDTH, LINE_HEIGHT } from '../layout/metrics';
+import { BODY_FONT_SIZE, CONTENT_WIDTH, LINE_HEIGHT } from '../layout/metrics';
 import { wrapText } from '../layout/wrapText';
 import type { ReportData } from '../reportData';
 
 const NAME_WIDTH = 420;
-const QUESTION_FONT_SIZE = 14;
-const QUESTION_LINE_HEIGHT = 21;
+const MAX_LARGE_QUESTION_LINE_COUNT = 5;
 
 const diagnosisLabels = {
   yes: 'ファブリー病 診断あり',
@@ -43,13 +42,18 @@ export function createMasthead({
 }
 
 export function createQuestions({ options }: ReportData): Block[] {
-  const questions = options.questions.map((question) =>
-    wrapText(toSingleLine(question), CONTENT_WIDTH - 52, QUESTION_FONT_SIZE),
-  );
-  if (questions.length === 0) return [];
-  const list = markup`<ol>${questions.map((lines) => markup`<li>${joinLines(lines)}</li>`)}</ol>`;
+  if (options.questions.length === 0) return [];
+  const wrapQuestions = (fontSize: number) =>
+    options.questions.map((question) =>
+      wrapText(toSingleLine(question), CONTENT_WIDTH - 52, fontSize),
+    );
+  const fontSize =
+    wrapQuestions(14).flat().length <= MAX_LARGE_QUESTION_LINE_COUNT ? 14 : BODY_FONT_SIZE;
+  const lineHeight = 1.5 * fontSize;
+  const questions = wrapQuestions(fontSize);
+  const list = markup`<ol style="font-size:${fontSize}px;line-height:${lineHeight}px">${questions.map((lines) => markup`<li>${joinLines(lines)}</li>`)}</ol>`;
   return [
     createHeading('先生に相談したいこと'),
-    createBlock('questions', questions.flat().length * QUESTION_LINE_HEIGHT + 16, list),
+    createBlock('questions', questions.flat().length * lineHeight + 16, list),
   ];
 }

@@ -7,6 +7,7 @@ import {
 import { createHeading, measureBlocks, type Block } from '../layout/blocks';
 import { HEADING_HEIGHT, inks, SUMMARY_HEIGHT } from '../layout/metrics';
 import type { ReportData } from '../reportData';
+import { createPressureSections } from '../sections/vitals';
 import { createKeyFigures } from './keyFigures';
 import { createMasthead, createQuestions } from './masthead';
 import { createOverview } from './overview';
@@ -64,6 +65,12 @@ function createCourseBlocks(course: Course, freeHeight: number): Block[] {
   ];
 }
 
+/** Fills the page of a report without symptoms. */
+function createPressureBlocks({ vitals, range }: ReportData): Block[] {
+  const [section] = vitals ? createPressureSections(vitals, range) : [];
+  return section ? [createHeading(section.title, section.note), ...section.blocks] : [];
+}
+
 /**
  * Always fits one page. When long text crowds it, the overview goes first, then the chart's lower
  * panels, and last the names of the rarest symptoms. The following pages hold all of those.
@@ -71,14 +78,16 @@ function createCourseBlocks(course: Course, freeHeight: number): Block[] {
 export function createSummaryPage(data: ReportData): Block[] {
   const { symptoms, range } = data;
   const top = [createMasthead(data), ...createQuestions(data), ...createKeyFigures(data)];
-  const table = symptoms?.summaries.length ? createSymptomTable(symptoms, range) : [];
+  const details = symptoms?.summaries.length
+    ? createSymptomTable(symptoms, range)
+    : createPressureBlocks(data);
   const otherSummaries = symptoms?.summaries.slice(TOP_SYMPTOM_COUNT) ?? [];
   let course = getCourse(data);
   let overview = createOverview(data);
   let namedCount = otherSummaries.length;
 
   for (;;) {
-    const bottom = [...table, ...createOtherSymptoms(otherSummaries, namedCount), ...overview];
+    const bottom = [...details, ...createOtherSymptoms(otherSummaries, namedCount), ...overview];
     const chart = createCourseBlocks(course, SUMMARY_HEIGHT - measureBlocks([...top, ...bottom]));
     const page = [...top, ...chart, ...bottom];
     if (measureBlocks(page) <= SUMMARY_HEIGHT) return page;
