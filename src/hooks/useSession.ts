@@ -5,11 +5,9 @@ import type { IdentityProvider } from '../services/device/identity';
 import type { Runtime } from '../services/runtime';
 import { countUnsyncedItems } from '../services/sync/syncSummary';
 import { requestConfirmation } from '../stores/confirmationStore';
-import { usePreferenceStore } from '../stores/preferenceStore';
-import { useSelectedDateStore } from '../stores/selectedDateStore';
+import { resetAccountStores } from '../stores/resetAccountStores';
 import { useSessionStore } from '../stores/sessionStore';
-import { hideToast, showToast } from '../stores/toastStore';
-import { useAction } from './useAction';
+import { showToast } from '../stores/toastStore';
 import { loadPreferences } from './usePreferences';
 import { useRuntime } from './useRuntime';
 
@@ -60,40 +58,41 @@ export function useSignIn() {
       const session = await signIn(runtime, credential, () => confirmAccountSwitch(runtime));
       if (!session) return;
       queryClient.removeQueries({ type: 'inactive' });
+      resetAccountStores();
       await loadPreferences(runtime.recordStore);
-      useSessionStore.setState({ session, isExpired: false });
+      useSessionStore.setState({ session });
     },
   });
 }
 
-/** Also drops the undo toast, which could write a record of this account to the erased store. */
-function resetAccountState() {
-  hideToast();
-  useSessionStore.setState(useSessionStore.getInitialState(), true);
-  usePreferenceStore.setState(usePreferenceStore.getInitialState(), true);
-  useSelectedDateStore.setState(useSelectedDateStore.getInitialState(), true);
+async function confirmSignOut(runtime: Runtime) {
+  const lossWarning = await describeUnsyncedLoss(runtime);
+  return requestConfirmation({
+    title: 'サインアウトしますか？',
+    message: `この端末から、記録・写真・PDF・アラーム・カレンダーの予定を削除します。${
+      lossWarning || '同期済みの記録は、もう一度サインインすると戻ります。'
+    }`,
+    confirmLabel: lossWarning ? '削除してサインアウト' : 'サインアウトする',
+    isDestructive: lossWarning !== '',
+  });
 }
 
+/** Returns the function that asks for confirmation and then signs out. */
 export function useSignOut() {
   const runtime = useRuntime();
-  return useAction(async () => {
-    const lossWarning = await describeUnsyncedLoss(runtime);
-    const isConfirmed = await requestConfirmation({
-      title: 'サインアウトしますか？',
-      message: `この端末から、記録・写真・PDF・アラーム・カレンダーの予定を削除します。${
-        lossWarning || '同期済みの記録は、もう一度サインインすると戻ります。'
-      }`,
-      confirmLabel: lossWarning ? '削除してサインアウト' : 'サインアウトする',
-      isDestructive: lossWarning !== '',
-    });
-    if (isConfirmed) await signOut(runtime, resetAccountState);
-  }, ERASURE_FAILURE_MESSAGE);
+  const { mutate } = useMutation({
+    mutationFn: async () => {
+      if (await confirmSignOut(runtime)) await signOut(runtime, resetAccountStores);
+    },
+    onError: () => showToast(ERASURE_FAILURE_MESSAGE),
+  });
+  return () => mutate();
 }
 
 export function useDeleteAccount() {
   const runtime = useRuntime();
   const deletion = useMutation({
-    mutationFn: () => deleteAccount(runtime, resetAccountState),
+    mutationFn: () => deleteAccount(runtime, resetAccountStores),
     onSuccess: () => showToast('アカウントを削除しました'),
     onError: (error) => {
       const failure = getFailureKind(error);
@@ -115,7 +114,11 @@ export function useDeleteAccount() {
     if (isConfirmed) deletion.mutate();
   }
 
-  return { confirmAndDelete, isDeleting: deletion.isPending, hasFailed: deletion.isError };
+  return {
+    requestDeletion: () => void confirmAndDelete(),
+    isDeleting: deletion.isPending,
+    hasFailed: deletion.isError,
+  };
 }
 
 /** Returns to the sign-in screen and keeps the records, so that the same account can resume. */

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createSampleFamily, sampleParent } from '../../dev/sampleData/sampleFamily';
 import type { Draft } from '../../src/domain/records';
 import { readPhotoBytes, storeUnsentPhoto } from '../../src/services/photos/photoFiles';
+import { readDosesById } from '../../src/services/queries/dosesById';
+import { applyDoseAction } from '../../src/services/reminders/doseActions';
 import { readSyncSummary } from '../../src/services/sync/syncSummary';
+import { createAlarmMedicine } from '../support/reminderFixtures';
 import { createSyncPhone, type SyncPhone } from '../support/syncPhone';
 import {
   ALL_TIME,
@@ -93,6 +96,23 @@ describeWithEachServer((server) => {
     await syncInOrder(phoneB, phoneA);
 
     expect(await readReadings(phoneA.recordStore)).toMatchObject([{ pulse: 72 }]);
+  });
+
+  test('a dose taken on one phone at 08:01 and snoozed on the other at 08:02 is taken on both', async () => {
+    const target = { profileId: sampleParent.id, doseIds: ['medicine:2027-01-10:08:00'] };
+    await phoneA.recordStore.saveRecords(createAlarmMedicine({ timesOfDay: ['08:00'] }));
+    await syncInOrder(phoneA, phoneB);
+
+    phoneA.clock.setTime('2027-01-10T08:01:00+09:00');
+    await applyDoseAction(phoneA, target, 'taken');
+    phoneB.clock.setTime('2027-01-10T08:02:00+09:00');
+    expect(await applyDoseAction(phoneB, target, 'snooze')).toHaveLength(1);
+    await syncInOrder(phoneA, phoneB, phoneA);
+
+    for (const { recordStore, clock } of [phoneA, phoneB]) {
+      const doses = await readDosesById(recordStore, target.profileId, target.doseIds, clock.now());
+      expect(doses).toMatchObject([{ status: 'taken' }]);
+    }
   });
 
   test('a reading moved to the previous month on one phone and edited offline on another stays one record', async () => {

@@ -58,7 +58,7 @@ export function AccountSection() {
   return (
     <Section title="アカウント">
       <RowGroup>
-        <ListRow icon="logout" title="サインアウト" onPress={signOut.run} />
+        <ListRow icon="logout" title="サインアウト" onPress={signOut} />
         <ListRow
           icon="account-remove-outline"
           tone="error"

@@ -42,8 +42,9 @@ function getRecordLink(record: LiveRecord): Href {
     case 'medication':
       return { pathname: '/medicine/detail', params: { id: record.id } };
     case 'doseSchedule':
-    case 'doseLog':
       return { pathname: '/medicine/detail', params: { id: record.medicationId } };
+    case 'doseLog':
+      return { pathname: '/dose/record', params };
     case 'meal':
       return { pathname: '/meal/edit', params };
     case 'visit':
@@ -51,7 +52,7 @@ function getRecordLink(record: LiveRecord): Href {
     case 'vitalReading':
       return { pathname: '/vital-entry', params };
     case 'report':
-      return '/report';
+      return '/report/history';
   }
 }
 

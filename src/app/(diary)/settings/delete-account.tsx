@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { useDeleteAccount } from '../../../hooks/useSession';
 
 export default function DeleteAccountRoute() {
-  const { confirmAndDelete, isDeleting, hasFailed } = useDeleteAccount();
+  const { requestDeletion, isDeleting, hasFailed } = useDeleteAccount();
   return (
     <StackScreen
       title="アカウントを削除"
@@ -14,7 +14,7 @@ export default function DeleteAccountRoute() {
           label="アカウントを削除する"
           variant="danger"
           isBusy={isDeleting}
-          onPress={confirmAndDelete}
+          onPress={requestDeletion}
         />
       }
     >
