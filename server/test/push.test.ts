@@ -114,7 +114,7 @@ describe('invalid records', () => {
         index: 1,
         id: 'bad',
         entityType: 'diaryNote',
-        cause: 'text: Invalid string: contains a NUL character',
+        cause: 'text: Invalid string: contains a NUL character or an unpaired surrogate',
       },
       { index: 2, cause: 'Invalid input: expected an object' },
     ]);

@@ -19,8 +19,13 @@ const tombstoneSchemaByType = new Map<unknown, z.ZodType>(
 export const isJsonObject = (value: unknown): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-const omitNullFields = (object: JsonObject) =>
-  Object.fromEntries(Object.entries(object).filter(([, value]) => value !== null));
+function omitNullFields(object: JsonObject): JsonObject {
+  const fields = { ...object };
+  for (const name in fields) {
+    if (fields[name] === null) delete fields[name];
+  }
+  return fields;
+}
 
 /** One excess element makes the schema reject the array; validating millions would take seconds. */
 const normalizeArray = (elements: unknown[]) =>
@@ -30,7 +35,8 @@ const normalizeArray = (elements: unknown[]) =>
 
 function normalizeRecord(input: JsonObject): JsonObject {
   const fields = omitNullFields(input);
-  for (const [name, value] of Object.entries(fields)) {
+  for (const name in fields) {
+    const value = fields[name];
     if (Array.isArray(value)) fields[name] = normalizeArray(value);
   }
   return fields;
