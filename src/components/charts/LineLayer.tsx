@@ -41,6 +41,7 @@ export const LineLayer = memo(function LineLayer({ plot, axis, series }: LineLay
           spacing={0}
           initialSpacing={0}
           endSpacing={plot.canvas.width}
+          width={plot.canvas.width}
           maxValue={axis.max - axis.min}
           height={plot.bottom - plot.top}
           yAxisExtraHeight={plot.top + LIBRARY_TOP_OFFSET}

@@ -2,13 +2,13 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { formatShortDate } from '../../domain/dateFormat';
-import type { DoseCounts, MedicineStatistics } from '../../domain/statistics/doses';
+import type { MedicineStatistics } from '../../domain/statistics/doses';
 import { LegendItem } from '../charts/ChartLegend';
 import { ProportionBar } from '../charts/ProportionBar';
 import { AppText } from '../ui/AppText';
 import { Card, Divider } from '../ui/Card';
 import { CardHeading } from '../ui/CardHeading';
-import { doseOutcomes, outcomeStyles } from './describeDoses';
+import { listOutcomes } from './describeDoses';
 import { useCardWidth } from './useCardWidth';
 
 export function MedicineCountsCard({ medicines }: { medicines: readonly MedicineStatistics[] }) {
@@ -36,10 +36,10 @@ function MedicineCounts({ medicine }: { medicine: MedicineStatistics }) {
           {regimenText}
         </AppText>
       </View>
-      {counts.total > 0 && <ScheduledCounts counts={counts} />}
+      {counts.total > 0 && <ScheduledCounts medicine={medicine} />}
       {asNeeded.doseCount > 0 && (
         <AppText variant="secondary" isBold>
-          {asNeeded.dates.length}日で{asNeeded.doseCount}回使いました
+          使った回数 {asNeeded.doseCount}回・使った日 {asNeeded.dates.length}日
         </AppText>
       )}
       {extraCount > 0 && <AppText variant="secondary">予定外の記録 {extraCount}回</AppText>}
@@ -53,9 +53,9 @@ function MedicineCounts({ medicine }: { medicine: MedicineStatistics }) {
   );
 }
 
-function ScheduledCounts({ counts }: { counts: DoseCounts }) {
-  const parts = doseOutcomes
-    .map((outcome) => ({ ...outcomeStyles[outcome], count: counts[outcome] }))
+function ScheduledCounts({ medicine: { medication, counts } }: { medicine: MedicineStatistics }) {
+  const parts = listOutcomes(medication.route)
+    .map(({ status, ...style }) => ({ ...style, count: counts[status] }))
     .filter(({ count }) => count > 0);
   return (
     <>

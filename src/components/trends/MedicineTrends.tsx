@@ -1,6 +1,6 @@
 import { useMedicineTrends, type TrendPeriod } from '../../hooks/useTrends';
 import { describeAsNeededDoses, describeScheduledDoses } from './describeDoses';
-import { InfusionCard } from './InfusionCard';
+import { InfusionHistoryCard } from './InfusionHistoryCard';
 import { MedicineCountsCard } from './MedicineCountsCard';
 import { EmptyTrends } from './NotEnoughData';
 import { TrendCard } from './TrendCard';
@@ -19,7 +19,7 @@ export function MedicineTrends({ period }: { period: TrendPeriod }) {
           counts.total > 0 && (
             <TrendCard key="scheduled" trend={describeScheduledDoses(statistics, range)} />
           ),
-          infusions.items.length > 0 && <InfusionCard key="infusions" infusions={infusions} />,
+          infusions.items.length > 0 && <InfusionHistoryCard key="infusions" infusions={infusions} />,
           asNeeded.doseCount > 0 && (
             <TrendCard key="asNeeded" trend={describeAsNeededDoses(statistics, range)} />
           ),
@@ -36,7 +36,7 @@ function NoMedicines() {
       icon="pill"
       tone="medicine"
       message={'この期間のお薬はありません。\nお薬を追加すると、使った回数が見られます。'}
-      entry={{ label: 'お薬を追加する', href: '/medicine/add' }}
+      entry={{ label: 'お薬を追加する', href: '/medicines' }}
     />
   );
 }

@@ -31,7 +31,7 @@ export function NotEnoughData({ entry }: { entry: EntryLink }) {
         variant="outline"
         icon="plus"
         label={entry.label}
-        onPress={() => router.push(entry.href)}
+        onPress={() => router.navigate(entry.href)}
       />
     </View>
   );
@@ -48,7 +48,7 @@ interface EmptyTrendsProps {
 export function EmptyTrends({ entry, ...props }: EmptyTrendsProps) {
   return (
     <EmptyState title={TITLE} {...props}>
-      <Button icon="plus" label={entry.label} onPress={() => router.push(entry.href)} />
+      <Button icon="plus" label={entry.label} onPress={() => router.navigate(entry.href)} />
     </EmptyState>
   );
 }

@@ -1,50 +1,59 @@
 import { colors, tones } from '../../constants/theme';
 import { groupBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/dates';
+import { getStatusLabel, type Route } from '../../domain/medicines/medication';
 import { getValueAxis } from '../../domain/statistics/axis';
 import type { DoseStatistics } from '../../domain/statistics/doses';
-import type { BarPattern, SeriesStyle } from '../charts/chart';
 import type { Trend } from './trend';
 
-export const doseOutcomes = ['taken', 'skipped', 'missed'] as const;
+const doseOutcomes = ['taken', 'skipped', 'missed'] as const;
 
-export const outcomeStyles = {
-  taken: { label: '服用済み', mark: 'solid', color: tones.medicine.color },
-  skipped: { label: 'スキップ', mark: 'hatched', color: colors.textSecondary },
-  missed: { label: '飲み忘れ', mark: 'outlined', color: tones.meal.color },
-} as const satisfies Record<string, SeriesStyle<BarPattern>>;
+const outcomeStyles = {
+  taken: { mark: 'solid', color: tones.medicine.color },
+  skipped: { mark: 'hatched', color: colors.textSecondary },
+  missed: { mark: 'outlined', color: tones.meal.color },
+} as const;
+
+/** What can become of a scheduled dose, with its label and bar style. */
+export const listOutcomes = (route: Route) =>
+  doseOutcomes.map((status) => ({
+    status,
+    label: getStatusLabel(status, route),
+    ...outcomeStyles[status],
+  }));
 
 export function describeScheduledDoses({ counts, days }: DoseStatistics, range: DateRange): Trend {
   const dueDays = days.filter((day) => day.counts.total > 0);
+  const outcomes = listOutcomes('oral');
   return {
     id: 'scheduled',
     title: '予定のお薬',
     icon: 'pill',
     tone: 'medicine',
-    figures: doseOutcomes.map((outcome) => ({
-      label: outcomeStyles[outcome].label,
-      value: `${counts[outcome]}`,
+    figures: outcomes.map(({ status, label }) => ({
+      label,
+      value: `${counts[status]}`,
       suffix: `/${counts.total}回`,
     })),
     chart: {
       kind: 'bar',
       range,
       axis: getValueAxis([0, ...dueDays.map((day) => day.counts.total)], 1),
-      series: doseOutcomes.map((outcome) => ({
-        ...outcomeStyles[outcome],
+      series: outcomes.map(({ status, ...style }) => ({
+        ...style,
         values: dueDays
-          .map((day) => ({ date: day.date, value: day.counts[outcome] }))
+          .map((day) => ({ date: day.date, value: day.counts[status] }))
           .filter(({ value }) => value > 0),
       })),
     },
-    columns: doseOutcomes.map((outcome) => outcomeStyles[outcome].label),
+    columns: outcomes.map(({ label }) => label),
     rows: dueDays.map((day) => ({
       date: day.date,
-      cells: doseOutcomes.map((outcome) =>
-        day.counts[outcome] > 0 ? `${day.counts[outcome]}回` : undefined,
+      cells: doseOutcomes.map((status) =>
+        day.counts[status] > 0 ? `${day.counts[status]}回` : undefined,
       ),
     })),
-    note: `予定の時刻から2時間たっても記録がないものを「${outcomeStyles.missed.label}」と数えます。あとからでも記録できます。`,
+    note: '点滴や注射も含みます。「未記録」は、飲み忘れなどで予定から2時間たっても記録がないものです。',
   };
 }
 

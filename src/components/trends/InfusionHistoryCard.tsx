@@ -4,21 +4,21 @@ import { spacing } from '../../constants/theme';
 import { formatDay, formatShortDate } from '../../domain/dateFormat';
 import type { Infusion, InfusionStatistics } from '../../domain/statistics/infusions';
 import { useOpenDate } from '../../hooks/useTrends';
+import { DoseStatusBadge } from '../medicines/DoseStatusBadge';
 import { Card, Divider } from '../ui/Card';
 import { CardHeading } from '../ui/CardHeading';
 import { ListRow } from '../ui/ListRow';
 import { FigureRow } from './FigureRow';
 import type { Figure } from './trend';
 
-const statusLabels = { taken: '点滴済み', skipped: 'スキップ', missed: '未記録' };
-
 function listFigures({ dates, plannedCount, receivedCount }: InfusionStatistics): Figure[] {
-  const days = { label: '点滴した日', value: `${dates.length}`, suffix: '日' };
-  if (plannedCount === 0) return [days];
+  const latestDate = dates.at(-1);
   return [
-    { label: '受けた回数/予定', value: `${receivedCount}`, suffix: `/${plannedCount}回` },
-    days,
-  ];
+    plannedCount > 0 && { label: '受けた回数', value: `${receivedCount}`, suffix: `/${plannedCount}回` },
+    // The two differ when an infusion answered no scheduled dose.
+    dates.length !== receivedCount && { label: '点滴した日', value: `${dates.length}`, suffix: '日' },
+    latestDate !== undefined && { label: '前回', value: formatShortDate(latestDate) },
+  ].filter((figure) => figure !== false);
 }
 
 function describeInfusion({ plannedDate, actualDate, intervalDays, note }: Infusion): string {
@@ -30,7 +30,7 @@ function describeInfusion({ plannedDate, actualDate, intervalDays, note }: Infus
   return [timing.filter(Boolean).join('・'), note].filter(Boolean).join('\n');
 }
 
-export function InfusionCard({ infusions }: { infusions: InfusionStatistics }) {
+export function InfusionHistoryCard({ infusions }: { infusions: InfusionStatistics }) {
   const openDate = useOpenDate();
   return (
     <Card>
@@ -46,7 +46,7 @@ export function InfusionCard({ infusions }: { infusions: InfusionStatistics }) {
                 <ListRow
                   title={formatDay(date)}
                   subtitle={describeInfusion(infusion)}
-                  value={statusLabels[infusion.status]}
+                  trailing={<DoseStatusBadge status={infusion.status} route="infusion" />}
                   onPress={() => openDate(date)}
                 />
               </Fragment>
