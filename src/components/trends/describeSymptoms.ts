@@ -1,5 +1,5 @@
 import { colors, tones } from '../../constants/theme';
-import { formatShortDate } from '../../domain/dateFormat';
+import { formatMonthDay } from '../../domain/dateFormat';
 import type { DateRange } from '../../domain/dates';
 import { formatDecimal, roundHalfUp } from '../../domain/numbers';
 import type { ValueAxis } from '../../domain/statistics/axis';
@@ -29,7 +29,7 @@ export function describeSymptoms(data: SymptomTrendData, range: DateRange): Tren
     figures: [
       { label: 'あった日', value: `${symptomDayCount}`, suffix: `/${recordedDates.length}日` },
       { label: '強さの平均', value: formatMean(meanSeverity) },
-      { label: '最大', value: `${maximum.value}`, suffix: `(${formatShortDate(maximum.date)})` },
+      { label: '最大', value: `${maximum.value}`, suffix: `(${formatMonthDay(maximum.date)})` },
     ],
     chart: {
       kind: 'line',
