@@ -81,7 +81,10 @@ test('7 days is 8/2–8/8 after the app stayed in memory from 8/1', async () => 
 });
 
 test('one point is drawn together with the not-enough-data message', async () => {
-  await renderTrends([createReading('2027-01-10 07:00', { systolic: 126, diastolic: 80 })], 'vitals');
+  await renderTrends(
+    [createReading('2027-01-10 07:00', { systolic: 126, diastolic: 80 })],
+    'vitals',
+  );
 
   expect(await findChart('血圧')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '血圧を記録する' })).toBeOnTheScreen();

@@ -14,9 +14,17 @@ import type { Figure } from './trend';
 function listFigures({ dates, plannedCount, receivedCount }: InfusionStatistics): Figure[] {
   const latestDate = dates.at(-1);
   return [
-    plannedCount > 0 && { label: '受けた回数', value: `${receivedCount}`, suffix: `/${plannedCount}回` },
+    plannedCount > 0 && {
+      label: '受けた回数',
+      value: `${receivedCount}`,
+      suffix: `/${plannedCount}回`,
+    },
     // The two differ when an infusion answered no scheduled dose.
-    dates.length !== receivedCount && { label: '点滴した日', value: `${dates.length}`, suffix: '日' },
+    dates.length !== receivedCount && {
+      label: '点滴した日',
+      value: `${dates.length}`,
+      suffix: '日',
+    },
     latestDate !== undefined && { label: '前回', value: formatShortDate(latestDate) },
   ].filter((figure) => figure !== false);
 }

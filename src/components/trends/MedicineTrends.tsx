@@ -19,7 +19,9 @@ export function MedicineTrends({ period }: { period: TrendPeriod }) {
           counts.total > 0 && (
             <TrendCard key="scheduled" trend={describeScheduledDoses(statistics, range)} />
           ),
-          infusions.items.length > 0 && <InfusionHistoryCard key="infusions" infusions={infusions} />,
+          infusions.items.length > 0 && (
+            <InfusionHistoryCard key="infusions" infusions={infusions} />
+          ),
           asNeeded.doseCount > 0 && (
             <TrendCard key="asNeeded" trend={describeAsNeededDoses(statistics, range)} />
           ),
