@@ -6,6 +6,7 @@ import { PARENT_ID, toSampleTime } from '../../sampleData/samplePeriod';
 import { pressButton, SCENE_TIME, scrollToEnd, type Scene } from '../scene';
 
 const BATCH_DELAY_MS = 400;
+const MAX_SCROLL_COUNT = 30;
 
 const family = createSampleFamily(SCENE_TIME);
 const getPath = (tab: string) => `/trends?tab=${tab}`;
@@ -37,7 +38,7 @@ const selectPeriod = (page: Page, name: string) => page.getByRole('tab', { name 
 /** The list mounts its cards as it scrolls, so `title` may not exist at first. */
 async function scrollToCard(page: Page, title: string) {
   const heading = page.getByRole('heading', { name: title, exact: true });
-  while ((await heading.count()) === 0) {
+  for (let count = 0; count < MAX_SCROLL_COUNT && (await heading.count()) === 0; count++) {
     await scrollToEnd(page);
     await page.waitForTimeout(BATCH_DELAY_MS);
   }
