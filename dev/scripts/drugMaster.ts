@@ -37,7 +37,7 @@ const routes: Record<string, DrugProduct['route']> = { 1: 'oral', 4: 'injection'
 function parseRow(cells: string[], lineNumber: number): Row {
   if (cells.length < COLUMN_COUNT) {
     throw new Error(
-      `Line ${lineNumber} has ${cells.length} comma-separated columns, expected ${COLUMN_COUNT}. ` +
+      `Line ${lineNumber} has ${cells.length} columns, expected ${COLUMN_COUNT}. ` +
         'Use the 医薬品マスター file as downloaded.',
     );
   }
@@ -82,6 +82,7 @@ function toProduct({ name, fullName, ...row }: Row): DrugProduct {
 export function parseDrugMaster(text: string): DrugProduct[] {
   const rows: Row[] = [];
   parse(text, {
+    delimiter: [',', ';', '\t'],
     relax_column_count: true,
     skip_records_with_empty_values: true,
     record_delimiter: ['\r\n', '\n', '\r'],

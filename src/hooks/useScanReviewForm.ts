@@ -4,19 +4,18 @@ import { createReviewItems, parseReviewItems } from '../domain/jahis/scanReview'
 import { createMedicationDrafts } from '../domain/medicines/medication';
 import type { Medication } from '../domain/records';
 import { loadDrugProducts } from '../services/catalog/drugCatalog';
-import { showToast } from '../stores/toastStore';
 import { useToday } from './useClock';
 import { useEnableAlarms } from './useEnableAlarms';
 import { useForm } from './useForm';
 import { useActiveProfile } from './useProfiles';
-import { useRuntime } from './useRuntime';
+import { useTreatmentWriter } from './useTreatment';
 
 /** The form that saves the selected scanned drugs as medicines of the active profile. */
 export function useScanReviewForm(
   drugs: readonly ScannedDrug[],
   medications: readonly Medication[],
 ) {
-  const { recordStore, clock, createId, haptics } = useRuntime();
+  const { getContext, saveChanges } = useTreatmentWriter();
   const profile = useActiveProfile();
   const today = useToday();
   const enableAlarms = useEnableAlarms();
@@ -29,14 +28,11 @@ export function useScanReviewForm(
     parse: ({ items }) => parseReviewItems(items),
     save: async (medicines) => {
       if (medicines.length === 0) return;
-      const context = { now: clock.now(), createId };
-      await recordStore.saveRecords(
-        medicines.flatMap(({ details, regimen }) =>
-          createMedicationDrafts(profile.id, details, regimen, context),
-        ),
+      const context = getContext();
+      const saved = medicines.flatMap(({ details, regimen }) =>
+        createMedicationDrafts(profile.id, details, regimen, context),
       );
-      haptics.signalSuccess();
-      showToast(`お薬を${medicines.length}件追加しました`);
+      await saveChanges({ saved, deleted: [] }, `お薬を${medicines.length}件追加しました`);
       if (medicines.some(({ regimen }) => regimen.alarmOn)) void enableAlarms();
     },
   });

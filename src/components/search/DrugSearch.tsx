@@ -2,18 +2,20 @@ import { router } from 'expo-router';
 import {
   describeProduct,
   drugCredits,
+  getDoseUnit,
   getProductRoute,
   type DrugProduct,
 } from '../../domain/catalog/drugProducts';
 import { findActiveDuplicate } from '../../domain/medicines/medication';
 import { useDrugCatalog } from '../../hooks/useDrugCatalog';
-import { useMedications } from '../../hooks/useMedications';
+import { useMedicines } from '../../hooks/useTreatment';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { CatalogSearch } from './CatalogSearch';
 
 function openProduct(product: DrugProduct) {
-  const { name, receiptCode: drugCode, strength, unit, isOtc } = product;
+  const { name, receiptCode: drugCode, strength, isOtc } = product;
+  const unit = getDoseUnit(product);
   const route = getProductRoute(product);
   const otc = isOtc ? 'true' : undefined;
   const params = { name, drugCode, strength, unit, route, otc, source: 'database' };
@@ -24,7 +26,7 @@ const openManualEntry = (name: string) =>
   router.push({ pathname: '/medicine/edit', params: { name, source: 'manual' } });
 
 export function DrugSearch() {
-  const medications = useMedications().data;
+  const medications = useMedicines().data?.medications;
   const { index, fabryProducts, pastProducts } = useDrugCatalog(medications);
 
   function renderProduct(product: DrugProduct) {

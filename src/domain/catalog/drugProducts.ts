@@ -59,6 +59,10 @@ export function listPastProducts(
 export const getProductRoute = ({ name, route }: DrugProduct): Route =>
   route === 'injection' && getDefaultRoute(name) === 'infusion' ? 'infusion' : route;
 
+/** The listed unit of an ointment or of eye drops measures the container, not a dose. */
+export const getDoseUnit = ({ route, unit }: DrugProduct) =>
+  route === 'topical' && unit !== '枚' && unit !== '個' ? undefined : unit;
+
 /** The line under a product's name. */
 export const describeProduct = ({ isOtc, ingredient, strength }: DrugProduct) =>
   isOtc

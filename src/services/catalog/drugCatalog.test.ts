@@ -1,5 +1,6 @@
 import { buildSearchIndex, searchCatalog } from '../../domain/catalog/catalogSearch';
 import {
+  getDoseUnit,
   getDrugKeys,
   getProductRoute,
   isFabryProduct,
@@ -36,6 +37,10 @@ test.each([
 ])('the best match for %s is %s', async (query, name) => {
   const index = await buildSearchIndex(products, getDrugKeys);
   expect(searchCatalog(index, query).items[0]?.name).toBe(name);
+});
+
+test('a bottle of eye drops is not proposed as the unit of a dose', () => {
+  expect(getDoseUnit({ name: 'ミホン点眼液', route: 'topical', unit: '瓶' })).toBeUndefined();
 });
 
 test('the full list starts with the bundled products, with or without an import', () => {
