@@ -51,8 +51,8 @@ export const toMealItem = (food: Food): MealItem => ({
   ...mapNutrients((nutrient) => food[nutrient]),
 });
 
-/** `茶碗1杯 150 g` */
-export const formatServing = (food: Food) => `${food.serving} ${food.servingG} g`;
+/** `茶碗1杯 150 g`, with a no-break space before the unit. */
+export const formatServing = (food: Food) => `${food.serving} ${food.servingG}\u00A0g`;
 
 /** Identifies a catalog food by its id, and a manual item by its label. */
 export const getFoodKey = (item: MealItem) => item.foodItemId ?? `manual:${item.label}`;
