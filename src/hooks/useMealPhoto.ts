@@ -20,12 +20,8 @@ export function useMealPhoto(onPhoto: (photo: NewPhoto) => void) {
   }, 'カメラを起動できませんでした');
 
   const capture = useAction(async (camera: CameraHandle) => {
-    try {
-      onPhoto(await encodeMealPhoto(photoPicker, await camera.takePicture()));
-    } finally {
-      // The camera's modal would cover the failure toast.
-      setIsCameraOpen(false);
-    }
+    onPhoto(await encodeMealPhoto(photoPicker, await camera.takePicture()));
+    setIsCameraOpen(false);
   }, '撮影できませんでした。もう一度お試しください');
 
   const selection = useAction(async () => {

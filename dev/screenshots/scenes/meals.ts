@@ -79,9 +79,15 @@ export const scenes: Scene[] = [
     name: 'meals-past-day',
     ...mealsScene,
     records: family,
-    act: (page) => page.getByRole('tab', { name: /1月9日/ }).click(),
+    act: (page) => page.getByRole('tab', { name: /1月7日/ }).click(),
   },
   { name: 'meals-partial', ...mealsScene, records: [sampleParent, breakfast, photoOnlySnack] },
+  {
+    name: 'meals-partial-end',
+    ...mealsScene,
+    records: [sampleParent, breakfast, photoOnlySnack],
+    act: scrollToEnd,
+  },
   { name: 'meals-photo-only', ...mealsScene, records: [sampleParent, { ...breakfast, items: [] }] },
   { name: 'meals-empty', ...mealsScene, records: [sampleParent] },
   {

@@ -1,5 +1,5 @@
-import { Modal } from 'react-native';
 import { colors } from '../../constants/theme';
+import { AppModal } from '../ui/AppModal';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen, type StackScreenProps } from './StackScreen';
 
@@ -10,12 +10,7 @@ interface ModalScreenProps extends Pick<StackScreenProps, 'title' | 'footer' | '
 /** Covers a form, which keeps its unsaved input. It is open while it is mounted. */
 export function ModalScreen({ onClose, ...screen }: ModalScreenProps) {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={screen.title}
-      onRequestClose={onClose}
-    >
+    <AppModal label={screen.title} onClose={onClose}>
       <StackScreen
         {...screen}
         isFixed
@@ -24,6 +19,6 @@ export function ModalScreen({ onClose, ...screen }: ModalScreenProps) {
           <IconButton icon="close" label="閉じる" color={colors.onBrand} onPress={onClose} />
         }
       />
-    </Modal>
+    </AppModal>
   );
 }

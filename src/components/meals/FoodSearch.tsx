@@ -97,7 +97,7 @@ function FoodRow({ item, isSelected, onPress }: FoodRowProps) {
       icon={useIsNarrow() ? undefined : icon}
       tone="meal"
       title={item.label}
-      subtitle={[food ? formatServing(food) : '手入力', formatItemEnergy(item)]
+      subtitle={[formatItemEnergy(item), food ? formatServing(food) : '手入力']
         .filter(Boolean)
         .join('・')}
       trailing={

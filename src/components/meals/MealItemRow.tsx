@@ -26,14 +26,13 @@ interface MealItemRowProps {
 export function MealItemRow({ item, onChange, onEdit, onRemove }: MealItemRowProps) {
   const food = findFood(item);
   const isPreset = presets.some(({ multiplier }) => multiplier === item.multiplier);
-  const serving = food ? `目安 ${formatServing(food)}` : '手入力';
   return (
     <View style={styles.item}>
       <View style={styles.heading}>
         <View style={styles.grow}>
           <ListRow
             title={item.label}
-            subtitle={`${serving} ×${item.multiplier}`}
+            subtitle={food ? `目安 ${formatServing(food)}` : '手入力'}
             trailing={
               <AppText variant="secondary" isBold>
                 {formatItemEnergy(item)}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { splitIntoChunks } from '../../domain/collections';
 import { formatServing } from '../../domain/meals/food';
 import type { MealItem } from '../../domain/meals/meal';
@@ -6,9 +5,8 @@ import { parseMealItemInput, toMealItemInput } from '../../domain/meals/mealItem
 import { nutrientLabels, nutrients, nutrientUnits } from '../../domain/meals/nutrients';
 import { useForm } from '../../hooks/useForm';
 import { findFood } from '../../services/meals/foodCatalog';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
+import { requestConfirmation } from '../../stores/confirmationStore';
+import { SubmitFooter } from '../layout/SubmitFooter';
 import { FieldRow } from '../ui/FieldRow';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -28,26 +26,23 @@ export function MealItemSheet({ item, isNew, onSave, onClose }: MealItemSheetPro
     parse: (input) => parseMealItemInput(input, item),
     save: async (parsed) => onSave(parsed),
   });
-  // iOS cannot present the root confirmation dialog over this sheet, so the sheet asks by itself.
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const food = findFood(item);
-  const hasErrors = Object.values(form.errors).some(Boolean);
 
-  if (isDiscarding) {
-    const resumeInput = () => setIsDiscarding(false);
-    return (
-      <Sheet title="入力をやめますか？" onClose={resumeInput}>
-        <AppText isMuted>この食品に入力した内容は消えます。</AppText>
-        <Button label="入力をやめる" variant="danger" onPress={onClose} />
-        <Button label="入力を続ける" variant="text" onPress={resumeInput} />
-      </Sheet>
-    );
+  async function closeSheet() {
+    const canClose =
+      !form.isDirty ||
+      (await requestConfirmation({
+        title: '入力をやめますか？',
+        message: 'この食品に入力した内容は消えます。',
+        confirmLabel: '入力をやめる',
+        cancelLabel: '入力を続ける',
+        isDestructive: true,
+      }));
+    if (canClose) onClose();
   }
+
   return (
-    <Sheet
-      title={isNew ? '食品を手入力' : '量と栄養価'}
-      onClose={form.isDirty ? () => setIsDiscarding(true) : onClose}
-    >
+    <Sheet title={isNew ? '食品を手入力' : '量と栄養価'} onClose={closeSheet}>
       <TextField label="名前" placeholder="例：給食のシチュー" {...form.getTextProps('label')} />
       <NumberField
         label="量（0.1〜10倍）"
@@ -59,7 +54,7 @@ export function MealItemSheet({ item, isNew, onSave, onClose }: MealItemSheetPro
       />
       <Section
         title="1倍あたりの栄養価"
-        hint={food ? `${formatServing(food)}の目安` : 'わかるものだけ'}
+        hint={food ? `目安 ${formatServing(food)}` : 'わかるものだけ'}
       >
         {splitIntoChunks(nutrients, 2).map((row) => (
           <FieldRow key={row[0]}>
@@ -76,8 +71,7 @@ export function MealItemSheet({ item, isNew, onSave, onClose }: MealItemSheetPro
           </FieldRow>
         ))}
       </Section>
-      <FieldError message={hasErrors ? '入力内容を確かめてください' : undefined} />
-      <Button label={isNew ? '食事に追加' : '変更する'} onPress={form.submit} />
+      <SubmitFooter form={form} label={isNew ? '食事に追加' : '変更する'} />
     </Sheet>
   );
 }

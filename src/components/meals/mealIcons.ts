@@ -20,7 +20,7 @@ export const categoryIcons: Record<FoodCategory, IconName> = {
   eggAndSoy: 'egg-fried',
   vegetables: 'carrot',
   soup: 'pot-steam',
-  dairy: 'cheese',
+  dairy: 'cow',
   fruit: 'food-apple',
   sweets: 'cupcake',
   drinks: 'cup',

@@ -2,8 +2,10 @@ import type { Draft, Meal } from '../../domain/records';
 import { readPhotoBytes, storeUnsentPhoto } from '../photos/photoFiles';
 import type { Runtime } from '../runtime';
 
+type MealRuntime = Pick<Runtime, 'recordStore' | 'fileStorage' | 'apiTasks' | 'createId'>;
+
 /** Saves `meal`. With `photoBytes`, it stores them under a new key, which replaces the meal's. */
-export async function saveMeal(runtime: Runtime, meal: Draft<Meal>, photoBytes?: Uint8Array) {
+export async function saveMeal(runtime: MealRuntime, meal: Draft<Meal>, photoBytes?: Uint8Array) {
   let { photoRemoteKey } = meal;
   if (photoBytes) {
     photoRemoteKey = runtime.createId();
@@ -16,7 +18,7 @@ export async function saveMeal(runtime: Runtime, meal: Draft<Meal>, photoBytes?:
  * Returns the function that restores `meal` with its photo. Call this before deleting the meal or
  * replacing its photo, because either erases the photo on the phone and on the server.
  */
-export async function prepareMealUndo(runtime: Runtime, meal: Meal) {
+export async function prepareMealUndo(runtime: MealRuntime, meal: Meal) {
   const { profileId, photoRemoteKey: key } = meal;
   // The read fails when only the unreachable server has the photo. The change cannot be pushed
   // either then, so the old key remains valid.
