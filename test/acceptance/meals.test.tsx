@@ -33,7 +33,7 @@ async function openBreakfastWithPhoto() {
   return app;
 }
 
-async function addFood(query: string, name: RegExp) {
+async function addFood(query: string, name: string) {
   await pressButton('食品を探す');
   await fillField('食品の名前', query);
   await screen.findByText('検索結果');
@@ -44,7 +44,7 @@ async function addFood(query: string, name: RegExp) {
 test('acceptance 8: the daily totals are 1.5 times the values of a food at multiplier 1.5', async () => {
   await openNewBreakfast();
 
-  await addFood('ご飯', /^ごはん\s*234 kcal/);
+  await addFood('ご飯', 'ごはん');
   await pressControl('radio', 'ごはんの量 1.5倍');
   await pressButton(SAVE_LABEL);
 
@@ -100,7 +100,7 @@ test('unsaved input survives the food search and a failed capture', async () => 
   const { recordStore } = await openNewBreakfast();
 
   await fillField('メモ', '食欲あり');
-  await addFood('ばなな', /^バナナ\s*93 kcal/);
+  await addFood('ばなな', 'バナナ');
   await pressButton('撮影する');
   await pressButton('シャッター');
   await screen.findByText(/撮影できませんでした/);

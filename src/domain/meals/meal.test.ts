@@ -14,11 +14,15 @@ test.each([
 });
 
 test('breakfast added in the evening starts in the morning', () => {
-  expect(getDefaultMealTime('breakfast', toTime('21:00'), toTime('21:00'))).toEqual(toTime('07:30'));
+  expect(getDefaultMealTime('breakfast', toTime('21:00'), toTime('21:00'))).toEqual(
+    toTime('07:30'),
+  );
 });
 
 test('breakfast added in the morning starts at the current time', () => {
-  expect(getDefaultMealTime('breakfast', toTime('09:41'), toTime('09:41'))).toEqual(toTime('09:41'));
+  expect(getDefaultMealTime('breakfast', toTime('09:41'), toTime('09:41'))).toEqual(
+    toTime('09:41'),
+  );
 });
 
 test('a default time is never in the future', () => {

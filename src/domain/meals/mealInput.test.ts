@@ -2,7 +2,8 @@ import { parseMealInput, toMealInput, type MealInput } from './mealInput';
 
 const now = new Date('2027-01-10T09:41:00+09:00');
 const blankInput = toMealInput(undefined, { at: now, slot: 'breakfast' });
-const parseInput = (fields: Partial<MealInput>) => parseMealInput({ ...blankInput, ...fields }, now);
+const parseInput = (fields: Partial<MealInput>) =>
+  parseMealInput({ ...blankInput, ...fields }, now);
 
 test('a meal without a photo, items or note is rejected', () => {
   expect(parseInput({ note: '　' }).errors).toEqual({

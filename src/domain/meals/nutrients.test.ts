@@ -12,7 +12,9 @@ test('a meal without items has no energy rather than 0', () => {
 });
 
 test('an item without a nutrient makes only that total partial', () => {
-  const totals = getNutrientTotals([{ items: [rice, { label: '焼酎', multiplier: 1, kcal: 140 }] }]);
+  const totals = getNutrientTotals([
+    { items: [rice, { label: '焼酎', multiplier: 1, kcal: 140 }] },
+  ]);
   expect([totals.kcal.isPartial, totals.saltG.isPartial]).toEqual([false, true]);
 });
 

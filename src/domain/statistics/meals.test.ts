@@ -18,7 +18,10 @@ test('a mean is over daily totals, and days without meals do not count', () => {
 });
 
 test('a day with a photo-only meal is partial and outside the mean', () => {
-  const meals = [createMeal('2026-07-01', '12:00', { kcal: 600 }), createMeal('2026-07-01', '19:00')];
+  const meals = [
+    createMeal('2026-07-01', '12:00', { kcal: 600 }),
+    createMeal('2026-07-01', '19:00'),
+  ];
   const { days, means } = getMealStatistics(meals, range);
   expect(days[0]?.totals.kcal).toEqual({ value: 600, isPartial: true });
   expect(means.kcal).toEqual({ mean: undefined, dayCount: 0 });

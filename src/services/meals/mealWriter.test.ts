@@ -20,7 +20,10 @@ const offlineApiTasks = {
 async function createFixture() {
   let idCount = 0;
   const runtime = {
-    recordStore: createRecordStore(createMemoryStorage(), createFakeClock(`${DATE}T09:41:00+09:00`)),
+    recordStore: createRecordStore(
+      createMemoryStorage(),
+      createFakeClock(`${DATE}T09:41:00+09:00`),
+    ),
     fileStorage: createMemoryFileStorage(),
     apiTasks: offlineApiTasks,
     createId: () => `key-${++idCount}`,
