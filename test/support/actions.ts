@@ -10,7 +10,7 @@ export async function pressControl(
   name: Name,
 ) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export const pressButton = (name: Name) => pressControl('button', name);

@@ -7,15 +7,16 @@ import { Button } from '../ui/Button';
 import { CalendarLegend } from '../ui/CalendarLegend';
 import { MonthCalendar } from '../ui/MonthCalendar';
 import { Sheet } from '../ui/Sheet';
-import { createInfusionMark, createRecordMark, getDayMark } from './dayMarks';
+import { getDayMark, listMarks, type MarkScope } from './dayMarks';
 
 interface CalendarSheetProps {
+  markScope: MarkScope;
   selectedDate: LocalDate;
   onSelect(date: LocalDate): void;
   onClose(): void;
 }
 
-export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheetProps) {
+export function CalendarSheet({ markScope, selectedDate, onSelect, onClose }: CalendarSheetProps) {
   const today = useToday();
   const [month, setMonth] = useState(selectedDate);
   const timeline = useTimeline(getMonthRange(month)).data;
@@ -33,11 +34,9 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
         selectedDate={selectedDate}
         onSelect={selectDate}
         maxDate={today}
-        getMark={(date) => getDayMark(timeline, date, colors.primary)}
+        getMark={(date) => getDayMark(timeline, markScope, date, colors.primary)}
       >
-        <CalendarLegend
-          marks={[createRecordMark(colors.primary), createInfusionMark(colors.primary)]}
-        />
+        <CalendarLegend marks={listMarks(markScope, colors.primary)} />
       </MonthCalendar>
       <Button variant="outline" label="今日を開く" onPress={() => selectDate(today)} />
     </Sheet>

@@ -1,10 +1,10 @@
-import { formatDay } from '../../domain/dateFormat';
+import { formatRelativeDay } from '../../domain/dateFormat';
 import type { LocalDate } from '../../domain/dates';
 import { isRatedEntry } from '../../domain/symptoms/symptomEntry';
 import { useToday } from '../../hooks/useClock';
 import { useStripRange, useTimeline } from '../../hooks/useTimeline';
 import { HomeDoseCard } from '../medicines/HomeDoseCard';
-import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Section } from '../ui/Section';
@@ -21,7 +21,7 @@ interface HomeDayProps {
 export function HomeDay({ date, onSelectDate }: HomeDayProps) {
   const today = useToday();
   const query = useTimeline(useStripRange(date));
-  const dayName = date === today ? '今日' : 'この日';
+  const dayName = formatRelativeDay(date, today);
   return (
     <QueryView query={query}>
       {(timeline) => {
@@ -32,11 +32,12 @@ export function HomeDay({ date, onSelectDate }: HomeDayProps) {
         return (
           <>
             {date !== today && (
-              <Banner
-                icon="history"
-                tone="neutral"
-                message={`${formatDay(date, today)}の記録を開いています`}
-                action={{ label: '今日に戻る', onPress: () => onSelectDate(today) }}
+              <Button
+                isCompact
+                variant="outline"
+                icon="calendar-today"
+                label="今日に戻る"
+                onPress={() => onSelectDate(today)}
               />
             )}
             {items.length === 0 ? (

@@ -7,21 +7,22 @@ import { useToday } from '../../hooks/useClock';
 import { useStripRange, useTimeline } from '../../hooks/useTimeline';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { getDayMark } from './dayMarks';
+import { getDayMark, type MarkScope } from './dayMarks';
 
 interface WeekStripProps {
+  markScope: MarkScope;
   selectedDate: LocalDate;
   onSelect(date: LocalDate): void;
 }
 
-export function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
+export function WeekStrip({ markScope, selectedDate, onSelect }: WeekStripProps) {
   const today = useToday();
   const range = useStripRange(selectedDate);
   const timeline = useTimeline(range).data;
   return (
     <View role="tablist" aria-label="日付" style={styles.strip}>
       {listDates(range).map((date) => {
-        const mark = getDayMark(timeline, date, colors.onBrandAccent);
+        const mark = getDayMark(timeline, markScope, date, colors.onBrandAccent);
         const isSelected = date === selectedDate;
         return (
           <Touchable

@@ -54,6 +54,7 @@ export async function readTimeline(store: RecordReader, profileId: string, range
   return {
     items: sortBy(items, (item) => item.at).reverse(),
     recordedDates: new Set(items.map((item) => item.date)),
+    mealDates: new Set(meals.map((meal) => toLocalDate(meal.at))),
     infusionDates: new Set(items.filter(isInfusion).map((item) => item.date)),
     symptoms: listSymptoms(symptomTypes),
     medicationsById,
