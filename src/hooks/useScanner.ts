@@ -73,8 +73,8 @@ export function useScanner() {
     cameraRef,
     session,
     isReading: scan.isRunning,
-    takePicture: () => scan.run(readCamera),
-    pickPicture: () => scan.run(readLibrary),
+    takePicture: () => void scan.run(readCamera),
+    pickPicture: () => void scan.run(readLibrary),
     captureDetectedCode,
     restart: () => setSession(emptyScanSession),
   };
