@@ -19,6 +19,12 @@ export function useMedicineActions(medication: Medication) {
   });
 
   const stop = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'このお薬を終了しますか？',
+      message: 'このあとの予定とアラームがなくなります。これまでの記録は残ります。',
+      confirmLabel: '終了する',
+    });
+    if (!isConfirmed) return;
     const changes = stopMedication(await readSchedules(), medication, getContext());
     await saveChanges(changes, `${medication.name}を終了しました`);
     goBack();

@@ -61,6 +61,11 @@ const familyScenes: Scene[] = [
     path: '/medicine/detail?id=sample-calonal',
     act: (page) => pressButton(page, 'このお薬を削除'),
   },
+  {
+    name: 'medicine-detail-stop',
+    path: '/medicine/detail?id=sample-losartan',
+    act: (page) => pressButton(page, /このお薬を終了する/),
+  },
   { name: 'medicine-form', path: '/medicine/edit' },
   {
     name: 'medicine-form-infusion',

@@ -1,9 +1,9 @@
+import { useState } from 'react';
 import { formatRelativeDateTime } from '../../domain/dateFormat';
 import { isLogEditable } from '../../domain/doses/doseLogs';
 import { getStatusLabel, getTakeLabel } from '../../domain/medicines/medication';
 import { formatAmount } from '../../domain/medicines/regimenText';
 import type { DoseLog, Medication } from '../../domain/records';
-import { useState } from 'react';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useDoseLogForm } from '../../hooks/useDoseForms';
 import { RecordFormScreen } from '../layout/RecordFormScreen';
@@ -85,6 +85,7 @@ function DoseLogForm({ log, medication: { name, route } }: DoseLogProps) {
 }
 
 function FinalDoseLog({ log, medication: { name, route } }: DoseLogProps) {
+  const dueText = useDueText(log);
   const today = useToday();
   return (
     <StackScreen title="お薬の記録" headerRight={<ActiveProfileChip />}>
@@ -95,7 +96,7 @@ function FinalDoseLog({ log, medication: { name, route } }: DoseLogProps) {
           facts={[
             ['結果', getStatusLabel(log.status, route)],
             ['日時', log.takenAt && formatRelativeDateTime(log.takenAt, today)],
-            ['予定', useDueText(log)],
+            ['予定', dueText],
             ['量', formatAmount(log)],
             ['メモ', log.note],
           ]}

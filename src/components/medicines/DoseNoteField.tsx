@@ -13,9 +13,7 @@ export function DoseNoteField({
         isLabelHidden
         multiline
         placeholder={
-          route === 'infusion'
-            ? '点滴中や点滴後の体調（寒気、発熱、発疹など）'
-            : '理由や、そのあとの様子'
+          route === 'infusion' ? '点滴中や、そのあとの体調など' : '理由や、そのあとの様子'
         }
         {...field}
       />

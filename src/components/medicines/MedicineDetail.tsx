@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { toLocalDate } from '../../domain/dates';
 import { findLatestRegimen, isAsNeeded } from '../../domain/doses/schedules';
 import { isActive } from '../../domain/medicines/medication';
 import type { DoseSchedule, Medication } from '../../domain/records';
 import { useToday } from '../../hooks/useClock';
 import { useMedicineActions } from '../../hooks/useMedicineActions';
-import { toLocalDate } from '../../domain/dates';
 import { StackScreen } from '../layout/StackScreen';
 import { ActiveProfileChip } from '../profiles/ProfileChip';
 import { NotificationBanner } from '../reminders/NotificationBanner';

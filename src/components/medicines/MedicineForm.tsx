@@ -13,6 +13,7 @@ import { toOptions } from '../ui/options';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
 import { openMedicine } from './doseRoutes';
+import { LabeledField } from './LabeledField';
 import { RegimenFields } from './RegimenFields';
 
 const supplyOptions = [
@@ -51,12 +52,14 @@ export function MedicineForm(props: MedicineFormOptions) {
             action={{ label: '使用中のお薬を見る', onPress: () => openMedicine(duplicate) }}
           />
         )}
-        <RadioChips
-          label="種類"
-          options={toOptions(routeLabels)}
-          value={values.route}
-          onChange={form.setRoute}
-        />
+        <LabeledField label="種類">
+          <RadioChips
+            label="種類"
+            options={toOptions(routeLabels)}
+            value={values.route}
+            onChange={form.setRoute}
+          />
+        </LabeledField>
       </Card>
       <Section title="量と予定">
         <Card>

@@ -55,7 +55,7 @@ export function StoppedMedicines({ summaries }: MedicineListProps) {
       icon="archive-outline"
       tone="neutral"
       title="終了したお薬はありません"
-      message="使い終わったお薬は、記録とともにここに残ります"
+      message={'使い終わったお薬は、\n記録とともにここに残ります'}
     />
   );
 }

@@ -8,7 +8,7 @@ export function MedicineNotFound({ title = 'このお薬は見つかりません
       icon="pill-off"
       tone="neutral"
       title={title}
-      message="変更されたか、すでに削除された可能性があります。"
+      message="変更か削除をされた可能性があります。"
     >
       <Button label="前の画面に戻る" variant="outline" onPress={goBack} />
     </EmptyState>

@@ -14,6 +14,7 @@ import { toOptions } from '../ui/options';
 import { NumberField, TextField } from '../ui/TextField';
 import { SwitchRow } from '../ui/ToggleRows';
 import { DoseTimeFields } from './DoseTimeFields';
+import { LabeledField } from './LabeledField';
 
 interface RegimenFieldsProps {
   /** Text is read once: change this component's `key` to replace it. */
@@ -54,15 +55,16 @@ export function RegimenFields({ value, onChange, errors = {} }: RegimenFieldsPro
           onChangeText={(unit) => changeFields({ unit })}
         />
       </FieldRow>
-      <RadioChips
-        label="使う日"
-        options={toOptions(frequencyLabels)}
-        value={frequency}
-        onChange={(selected) => changeFields({ frequency: selected })}
-      />
+      <LabeledField label="使う日">
+        <RadioChips
+          label="使う日"
+          options={toOptions(frequencyLabels)}
+          value={frequency}
+          onChange={(selected) => changeFields({ frequency: selected })}
+        />
+      </LabeledField>
       {frequency === 'weekdays' && (
-        <>
-          <Divider />
+        <LabeledField label="曜日">
           <CheckboxChips
             label="曜日"
             options={weekdayOptions}
@@ -70,7 +72,7 @@ export function RegimenFields({ value, onChange, errors = {} }: RegimenFieldsPro
             onChange={(weekdays) => changeFields({ weekdays })}
           />
           <FieldError message={errors.weekdays} />
-        </>
+        </LabeledField>
       )}
       {frequency === 'interval' && (
         <>

@@ -3,6 +3,7 @@ import type { DoseSchedule, Draft, Medication, RecordLocator } from '../records'
 import {
   findVersionAt,
   getNextDoseDate,
+  getUtcOffsetMinutes,
   isAsNeeded,
   isDoseDate,
   listDoseTimes,
@@ -44,6 +45,7 @@ export const createVersion = (
   intervalDays,
   anchorDate,
   activeFrom: activeFrom.toISOString(),
+  utcOffsetMinutes: getUtcOffsetMinutes(activeFrom),
 });
 
 /** Whether both patterns put doses at the same days and times from `today` on. */

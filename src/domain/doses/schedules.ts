@@ -25,8 +25,11 @@ const MAX_CLOCK_TIME = '9999';
 const toClockTime = (date: LocalDate, timeOfDay: string): ClockTime =>
   `${date}T${timeOfDay}:00.000Z`;
 
-function getActivationTime({ activeFrom }: DoseSchedule): ClockTime {
-  const offsetMinutes = -new Date(activeFrom).getTimezoneOffset();
+export const getUtcOffsetMinutes = (instant: Date) => -instant.getTimezoneOffset();
+
+/** The stored offset makes a version begin at the same local time in every time zone. */
+function getActivationTime({ activeFrom, utcOffsetMinutes }: DoseSchedule): ClockTime {
+  const offsetMinutes = utcOffsetMinutes ?? getUtcOffsetMinutes(new Date(activeFrom));
   return new Date(Date.parse(activeFrom) + offsetMinutes * 60_000).toISOString();
 }
 
