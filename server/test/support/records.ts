@@ -1,7 +1,7 @@
 import type { RecordLocator } from '../../src/records/locator.js';
 
 export const EARLIER = '2027-01-09T08:00:00.000Z';
-export const INITIAL = '2027-01-09T09:00:00.000Z';
+const INITIAL = '2027-01-09T09:00:00.000Z';
 export const LATER = '2027-01-09T10:00:00.000Z';
 
 const accountFields = { updatedAt: INITIAL, deleted: false };
