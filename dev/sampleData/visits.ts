@@ -73,7 +73,7 @@ function createParentVisits(period: SamplePeriod): Draft<Visit>[] {
       }),
     ),
     createVisit(PARENT_ID, getDate(9), '10:00', planned),
-    createVisit(PARENT_ID, getDate(32), '13:30', {
+    createVisit(PARENT_ID, getDate(33), '13:30', {
       ...planned,
       visitType: 'examination',
       department: '循環器内科',

@@ -1,5 +1,6 @@
 import { sampleParent } from '../../dev/sampleData/sampleFamily';
 import type { Visit } from '../../src/domain/records';
+import { toInstantInJapan } from './fixtures';
 
 /** The parent's planned consultation on 2027-01-19 at 10:00, with a reminder one day before. */
 export const createVisit = (fields: Partial<Visit> = {}): Visit => ({
@@ -10,12 +11,9 @@ export const createVisit = (fields: Partial<Visit> = {}): Visit => ({
   deleted: false,
   facility: 'みどり野総合病院',
   department: '腎臓内科',
-  startAt: toUtc('2027-01-19 10:00'),
+  startAt: toInstantInJapan('2027-01-19 10:00'),
   visitType: 'consultation',
   status: 'planned',
   reminderMinutesBefore: 1440,
   ...fields,
 });
-
-/** Converts a local `YYYY-MM-DD HH:mm` to an ISO 8601 instant. */
-export const toUtc = (localTime: string) => new Date(localTime.replace(' ', 'T')).toISOString();

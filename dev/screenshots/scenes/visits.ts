@@ -62,6 +62,12 @@ export const scenes: Scene[] = [
     ...tabScene,
     act: (page) => selectTab(page, 'カレンダー').then(() => pressButton(page, /^1月19日/)),
   },
+  {
+    name: 'visits-time-zone-changed',
+    ...tabScene,
+    prepare: (fakes) => (fakes.clock.hasTimeZoneChanged = () => true),
+    act: (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+  },
   { name: 'visit-planned', ...createDetailScene('2027-01-19-1000') },
   { name: 'visit-done', ...createDetailScene('2026-12-12-1000') },
   { name: 'visit-cancelled', ...createDetailScene('2026-11-25-1530') },

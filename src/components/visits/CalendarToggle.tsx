@@ -29,7 +29,7 @@ export function CalendarToggle({ isEnabled, onChange }: CalendarToggleProps) {
       <RowGroup>
         <SwitchRow
           title="カレンダーに追加"
-          subtitle="名前・日時・医療機関だけを、この端末のカレンダーに入れます"
+          subtitle="名前・日時・医療機関だけを登録します"
           isChecked={isEnabled && !isBlocked}
           onChange={toggle.run}
         />

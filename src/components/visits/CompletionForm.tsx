@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useClock';
 import { useCompletionForm } from '../../hooks/useVisitCompletion';
 import { useVisits } from '../../hooks/useVisits';
 import { RecordFormScreen } from '../layout/RecordFormScreen';
-import { Card, RowGroup } from '../ui/Card';
+import { RowGroup } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';
 import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/ToggleRows';
@@ -42,30 +42,28 @@ export function CompletionForm({ visit }: { visit: Visit }) {
         onChange={(time) => setValue('startAt', time)}
       />
       {visit.visitType === 'infusion' && <InfusionOffers profileId={visit.profileId} form={form} />}
-      <VisitNotesField {...form.getTextProps('notes')} />
       <RowGroup>
         <SwitchRow
           title="次回の予定を追加"
           subtitle={
             followUp
               ? `${formatVisitTime(followUp.startAt, today)}の予定は登録済みです`
-              : '同じ医療機関・同じお知らせで追加します'
+              : '今回と同じ内容で追加します'
           }
           isChecked={values.hasNextVisit}
           onChange={(hasNextVisit) => setValue('hasNextVisit', hasNextVisit)}
         />
       </RowGroup>
       {values.hasNextVisit && (
-        <Card>
-          <DateTimeField
-            label="次回の日時"
-            minimumDate={values.startAt}
-            value={values.nextStartAt}
-            error={errors.nextStartAt}
-            onChange={(time) => setValue('nextStartAt', time)}
-          />
-        </Card>
+        <DateTimeField
+          label="次回の日時"
+          minimumDate={values.startAt}
+          value={values.nextStartAt}
+          error={errors.nextStartAt}
+          onChange={(time) => setValue('nextStartAt', time)}
+        />
       )}
+      <VisitNotesField {...form.getTextProps('notes')} />
     </RecordFormScreen>
   );
 }

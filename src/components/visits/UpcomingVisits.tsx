@@ -1,5 +1,4 @@
 import type { Visit } from '../../domain/records';
-import { formatVisitLocation } from '../../domain/visits/visitLabels';
 import { partitionVisits } from '../../domain/visits/visitLists';
 import { getReminderTime } from '../../domain/visits/visitReminder';
 import { useNow, useToday } from '../../hooks/useClock';
@@ -29,7 +28,7 @@ export function UpcomingVisits({ visits }: { visits: Visit[] }) {
         <Section title="記録がまだの通院">
           <RowGroup>
             {overdue.map((visit) => (
-              <OverdueVisitRow key={visit.id} visit={visit} subtitle={formatVisitLocation(visit)} />
+              <OverdueVisitRow key={visit.id} visit={visit} subtitle={visit.facility} />
             ))}
           </RowGroup>
         </Section>

@@ -6,7 +6,6 @@ import {
   visitStatusLabels,
   visitTypeLabels,
 } from '../../domain/visits/visitLabels';
-import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { visitIcons } from './visitIcons';
 import { openVisit } from './visitNavigation';
@@ -19,13 +18,13 @@ interface VisitRowProps {
 
 export function VisitRow({ visit, referenceDate = toLocalDate(visit.startAt) }: VisitRowProps) {
   const isCancelled = visit.status === 'cancelled';
+  const label = isCancelled ? visitStatusLabels.cancelled : visitTypeLabels[visit.visitType];
   return (
     <ListRow
       icon={isCancelled ? 'calendar-remove-outline' : visitIcons[visit.visitType]}
       tone={isCancelled ? 'neutral' : 'visit'}
       title={formatVisitTime(visit.startAt, referenceDate)}
-      subtitle={`${visitTypeLabels[visit.visitType]}・${formatVisitLocation(visit)}`}
-      trailing={isCancelled && <Badge label={visitStatusLabels.cancelled} tone="neutral" />}
+      subtitle={`${label}・${formatVisitLocation(visit)}`}
       onPress={() => openVisit(visit)}
     />
   );

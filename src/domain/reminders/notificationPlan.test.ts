@@ -1,6 +1,7 @@
 import { sampleChild } from '../../../dev/sampleData/sampleFamily';
+import { toInstantInJapan } from '../../../test/support/fixtures';
 import { createAlarmMedicine, createReminderRuntime } from '../../../test/support/reminderFixtures';
-import { createVisit, toUtc } from '../../../test/support/visitFixtures';
+import { createVisit } from '../../../test/support/visitFixtures';
 import { readAgendas } from '../../services/queries/agendas';
 import { readDosesById } from '../../services/queries/dosesById';
 import { answerDose, moveDose } from '../doses/doseLogs';
@@ -44,7 +45,7 @@ describe('dose alarms', () => {
 
   test('a time that has passed today first rings tomorrow', async () => {
     const [first] = await listFireTimes(createAlarmMedicine({ timesOfDay: ['08:00'] }));
-    expect(first).toBe(toUtc('2027-01-11 08:00'));
+    expect(first).toBe(toInstantInJapan('2027-01-11 08:00'));
   });
 
   test('doses of one profile at one time share a notification', async () => {
@@ -65,7 +66,7 @@ describe('dose alarms', () => {
 
   test('every fortnightly infusion has an alarm, and nothing rings earlier', async () => {
     expect((await listFireTimes(infusion)).slice(0, 3)).toEqual(
-      ['2027-01-16 12:00', '2027-01-30 12:00', '2027-02-13 12:00'].map(toUtc),
+      ['2027-01-16 12:00', '2027-01-30 12:00', '2027-02-13 12:00'].map(toInstantInJapan),
     );
   });
 
@@ -76,14 +77,16 @@ describe('dose alarms', () => {
     const [first] = await listFireTimes(
       createAlarmMedicine({ intervalDays, anchorDate: '2027-01-09' }),
     );
-    expect(first).toBe(toUtc(time));
+    expect(first).toBe(toInstantInJapan(time));
   });
 
   test('an infusion that was given early has no alarm', async () => {
     const logs = await createFirstInfusionLogs((dose) =>
       answerDose(dose, { status: 'taken' }, now),
     );
-    expect((await listFireTimes([...infusion, ...logs]))[0]).toBe(toUtc('2027-01-30 12:00'));
+    expect((await listFireTimes([...infusion, ...logs]))[0]).toBe(
+      toInstantInJapan('2027-01-30 12:00'),
+    );
   });
 
   test('a moved dose rings at its new time only', async () => {
@@ -91,7 +94,7 @@ describe('dose alarms', () => {
       moveDose(dose, new Date('2027-01-18T15:00')),
     );
     expect((await listFireTimes([...infusion, ...logs])).slice(0, 2)).toEqual(
-      ['2027-01-18 15:00', '2027-01-30 12:00'].map(toUtc),
+      ['2027-01-18 15:00', '2027-01-30 12:00'].map(toInstantInJapan),
     );
   });
 });
@@ -104,12 +107,14 @@ describe('visit reminders', () => {
     [2880, '2027-01-17 10:00', '1月19日(火) 10:00'],
   ] as const)('%i minutes before fires at %s', async (reminderMinutesBefore, time, text) => {
     expect(await planFor([createVisit({ reminderMinutesBefore })])).toMatchObject([
-      { fireAt: toUtc(time), body: `${text}に通院の予定があります` },
+      { fireAt: toInstantInJapan(time), body: `${text}に通院の予定があります` },
     ]);
   });
 
   test('a reminder whose time has passed does not fire', async () => {
-    expect(await planFor([createVisit({ startAt: toUtc('2027-01-11 09:00') })])).toEqual([]);
+    expect(await planFor([createVisit({ startAt: toInstantInJapan('2027-01-11 09:00') })])).toEqual(
+      [],
+    );
   });
 
   test('a visit without an offset has no reminder', async () => {
@@ -128,8 +133,8 @@ describe('the cap', () => {
   test('with more than 60 due, the 60th asks the user to open the app', async () => {
     const plan = await planFor(createAlarmMedicine());
     expect(plan.slice(58)).toMatchObject([
-      { fireAt: toUtc('2027-03-09 12:00'), title: 'さくらさんのお薬の時間です' },
-      { fireAt: toUtc('2027-03-10 12:00'), title: 'アプリを開いてください' },
+      { fireAt: toInstantInJapan('2027-03-09 12:00'), title: 'さくらさんのお薬の時間です' },
+      { fireAt: toInstantInJapan('2027-03-10 12:00'), title: 'アプリを開いてください' },
     ]);
   });
 

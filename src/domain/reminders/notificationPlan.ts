@@ -7,7 +7,7 @@ import type { Profile, Visit } from '../records';
 import { getReminderTime } from '../visits/visitReminder';
 
 /** iOS keeps 64 pending notifications. */
-export const MAX_NOTIFICATION_COUNT = 60;
+const MAX_NOTIFICATION_COUNT = 60;
 
 /** Longer than the longest dose interval, so that every medicine has its next alarm. */
 const HORIZON_DAY_COUNT = 390;
@@ -20,7 +20,7 @@ export type NotificationTarget =
   | { kind: 'app' };
 
 /** The text shows on the lock screen, so it never names a medicine, a facility or the disease. */
-export interface PlannedNotification {
+interface PlannedNotification {
   id: string;
   fireAt: string;
   title: string;

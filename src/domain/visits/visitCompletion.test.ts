@@ -1,5 +1,6 @@
+import { toInstantInJapan } from '../../../test/support/fixtures';
 import { createAlarmMedicine } from '../../../test/support/reminderFixtures';
-import { createVisit, toUtc } from '../../../test/support/visitFixtures';
+import { createVisit } from '../../../test/support/visitFixtures';
 import type { DoseLog } from '../records';
 import {
   completeVisit,
@@ -26,7 +27,7 @@ test('completing stores the notes and creates no visit without a next date', () 
 });
 
 test('a next date creates a linked planned visit with the same settings and no notes', () => {
-  const nextStartAt = toUtc('2027-02-16 10:00');
+  const nextStartAt = toInstantInJapan('2027-02-16 10:00');
   expect(completeVisit(visit, { ...completion, nextStartAt }, createId)).toEqual({
     done: expect.objectContaining({ nextVisitId: 'new-id' }),
     next: { ...visit, id: 'new-id', startAt: nextStartAt, notes: undefined },

@@ -1,4 +1,5 @@
-import { createVisit, toUtc } from '../../../test/support/visitFixtures';
+import { toInstantInJapan } from '../../../test/support/fixtures';
+import { createVisit } from '../../../test/support/visitFixtures';
 import { getDefaultStart, parseVisitInput, toVisitInput, type VisitInput } from './visitInput';
 
 const now = new Date('2027-01-10T11:20');
@@ -32,7 +33,7 @@ test('an overdue visit can be edited at its stored time', () => {
 test('a past visit can be entered as done', () => {
   expect(parseChanges({ status: 'done', startAt: pastTime }).value).toMatchObject({
     status: 'done',
-    startAt: toUtc('2027-01-05 10:00'),
+    startAt: toInstantInJapan('2027-01-05 10:00'),
   });
 });
 

@@ -1,4 +1,5 @@
-import { createVisit, toUtc } from '../../../test/support/visitFixtures';
+import { toInstantInJapan } from '../../../test/support/fixtures';
+import { createVisit } from '../../../test/support/visitFixtures';
 import type { Visit } from '../records';
 import {
   findHomeVisits,
@@ -9,7 +10,7 @@ import {
 
 const now = new Date('2027-01-10T11:00');
 const createVisitAt = (localTime: string, fields?: Partial<Visit>) =>
-  createVisit({ id: localTime, startAt: toUtc(localTime), ...fields });
+  createVisit({ id: localTime, startAt: toInstantInJapan(localTime), ...fields });
 
 test('upcoming visits are soonest first', () => {
   const [later, sooner] = [createVisitAt('2027-02-01 10:00'), createVisitAt('2027-01-19 10:00')];

@@ -2,7 +2,8 @@ import { createFakeCalendar } from '../../../dev/fakes/calendar';
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import { createFakeClock } from '../../../dev/fakes/system';
 import { sampleParent } from '../../../dev/sampleData/sampleFamily';
-import { createVisit, toUtc } from '../../../test/support/visitFixtures';
+import { toInstantInJapan } from '../../../test/support/fixtures';
+import { createVisit } from '../../../test/support/visitFixtures';
 import type { Visit } from '../../domain/records';
 import { createRecordStore } from '../storage/recordStore';
 import {
@@ -57,13 +58,17 @@ test('a visit whose toggle was never set on this phone has no event', async () =
 
 test('changing a visit updates its event', async () => {
   const runtime = await createRuntimeWithEvent();
-  await editVisit(runtime, { startAt: toUtc('2027-01-20 14:00') });
+  await editVisit(runtime, { startAt: toInstantInJapan('2027-01-20 14:00') });
   expect(listEvents(runtime)).toMatchObject([{ startAt: new Date('2027-01-20T14:00') }]);
 });
 
 test('a pulled edit updates the event', async () => {
   const runtime = await createRuntimeWithEvent();
-  const pulled = { ...visit, facility: 'あおば台眼科', updatedAt: toUtc('2027-01-11 08:00') };
+  const pulled = {
+    ...visit,
+    facility: 'あおば台眼科',
+    updatedAt: toInstantInJapan('2027-01-11 08:00'),
+  };
   await runtime.recordStore.mergeRecords([pulled], () => ({ ...pulled, syncState: 'synced' }));
   await syncCalendarEvents(runtime);
   expect(listEvents(runtime)).toMatchObject([{ location: 'あおば台眼科' }]);

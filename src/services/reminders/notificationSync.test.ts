@@ -1,6 +1,7 @@
 import { sampleParent } from '../../../dev/sampleData/sampleFamily';
+import { toInstantInJapan } from '../../../test/support/fixtures';
 import { createAlarmMedicine, createReminderRuntime } from '../../../test/support/reminderFixtures';
-import { createVisit, toUtc } from '../../../test/support/visitFixtures';
+import { createVisit } from '../../../test/support/visitFixtures';
 import { removeAllNotifications, syncNotifications } from './notificationSync';
 
 const visit = createVisit();
@@ -13,7 +14,9 @@ async function createScheduledRuntime() {
 
 test('changing a visit moves its notification', async () => {
   const runtime = await createScheduledRuntime();
-  await runtime.recordStore.saveRecords([{ ...visit, startAt: toUtc('2027-01-21 14:00') }]);
+  await runtime.recordStore.saveRecords([
+    { ...visit, startAt: toInstantInJapan('2027-01-21 14:00') },
+  ]);
   await syncNotifications(runtime);
   expect(await runtime.notificationScheduler.listPending()).toMatchObject([
     { fireAt: new Date('2027-01-20T14:00') },
