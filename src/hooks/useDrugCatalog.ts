@@ -9,8 +9,8 @@ export function useDrugCatalog(medications: readonly Medication[] | undefined) {
   const index = useSearchIndex('drugs', loadDrugProducts, getDrugKeys);
   const fabryProducts = useMemo(() => loadBundledProducts().filter(isFabryProduct), []);
   const pastProducts = useMemo(
-    () => listPastProducts(index.data?.map(({ item }) => item) ?? [], medications ?? []),
-    [index.data, medications],
+    () => (medications ? listPastProducts(loadDrugProducts(), medications) : []),
+    [medications],
   );
   return { index, fabryProducts, pastProducts };
 }

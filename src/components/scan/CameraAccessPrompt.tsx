@@ -19,7 +19,7 @@ export function CameraAccessPrompt({ isDenied, onRequest }: CameraAccessPromptPr
       icon="camera-off-outline"
       tone="neutral"
       title="カメラを使えません"
-      message="端末の設定でカメラを許可すると、QRコードを読み取れます。"
+      message={'端末の設定でカメラを許可すると、\nQRコードを読み取れます。'}
     >
       <Button label="設定を開く" variant="outline" onPress={allowAccess.run} />
     </EmptyState>
@@ -28,7 +28,7 @@ export function CameraAccessPrompt({ isDenied, onRequest }: CameraAccessPromptPr
       icon="qrcode-scan"
       tone="medicine"
       title="薬局のQRコードで追加"
-      message="明細書のコードから、お薬をまとめて追加できます。写真やお名前、生年月日は保存しません。"
+      message={'明細書のお薬をまとめて追加できます。\n写真・お名前・生年月日は保存しません。'}
     >
       <Button label="カメラを使う" icon="camera" onPress={allowAccess.run} />
     </EmptyState>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, tones } from '../../constants/theme';
-import { formatRelativeDay } from '../../domain/dateFormat';
+import { toInstant, toLocalDate } from '../../domain/dates';
 import { parseReviewItem, type ReviewItem } from '../../domain/jahis/scanReview';
 import { frequencyLabels, toDosePattern } from '../../domain/medicines/regimen';
 import { describeRegimen } from '../../domain/medicines/regimenText';
@@ -11,6 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { RadioChips } from '../ui/Chips';
+import { DateTimeField } from '../ui/DateTimeField';
 import { FieldError } from '../ui/FieldError';
 import { toOptions } from '../ui/options';
 
@@ -29,28 +30,39 @@ export function ProposedRegimen({ item, hasError, onChange }: ProposedRegimenPro
   const [isEditing, setIsEditing] = useState(needsInput);
 
   if (regimen && !isEditing) {
-    const { firstDate, alarmOn, times } = regimen;
     return (
-      <View style={styles.summary}>
-        <View style={styles.texts}>
-          <AppText isBold color={tones.medicine.color}>
-            {describeRegimen(regimen, toDosePattern(regimen, today))}
-          </AppText>
-          {times.length > 0 && (
-            <AppText variant="secondary" isMuted>
-              {firstDate && `次の予定日は${formatRelativeDay(firstDate, today)}・`}
-              {alarmOn ? 'アラームあり' : 'アラームなし'}
+      <>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <AppText isBold color={tones.medicine.color}>
+              {describeRegimen(regimen, toDosePattern(regimen, today))}
             </AppText>
-          )}
+            {regimen.alarmOn && (
+              <AppText variant="secondary" isMuted>
+                アラームでお知らせします
+              </AppText>
+            )}
+          </View>
+          <Button
+            isCompact
+            variant="outline"
+            label="変更"
+            accessibilityLabel={`${item.drug.name}の量と時刻を変更`}
+            onPress={() => setIsEditing(true)}
+          />
         </View>
-        <Button
-          isCompact
-          variant="outline"
-          label="変更"
-          accessibilityLabel={`${item.drug.name}の量と時刻を変更`}
-          onPress={() => setIsEditing(true)}
-        />
-      </View>
+        {/* The code never states on which day an interval starts. */}
+        {regimen.firstDate && (
+          <DateTimeField
+            label="次の予定日"
+            mode="date"
+            value={toInstant(regimen.firstDate)}
+            onChange={(date) =>
+              onChange({ ...item, regimen: { ...item.regimen, firstDate: toLocalDate(date) } })
+            }
+          />
+        )}
+      </>
     );
   }
 
