@@ -28,21 +28,23 @@ export function useStartup() {
   });
 }
 
-/** Returns the sentence that warns of the loss, or `''` when everything is synced. */
+/** Returns the paragraph that warns of the loss, or `''` when everything is synced. */
 async function describeUnsyncedLoss(runtime: Runtime) {
   try {
     const count = await countUnsyncedItems(runtime);
-    return count === 0 ? '' : `まだ同期していない記録や写真が${count}件あり、元には戻せません。`;
+    return count === 0
+      ? ''
+      : `同期していない記録や写真が${count}件あります。削除すると元には戻せません。\n\n`;
   } catch {
     // A corrupt value must not prevent the sign-out that removes it.
-    return '同期していない記録がある場合、元には戻せません。';
+    return '同期していない記録は、削除すると元には戻せません。\n\n';
   }
 }
 
 async function confirmAccountSwitch(runtime: Runtime) {
   return requestConfirmation({
     title: '前回とは別のアカウントです',
-    message: `切り替えると、前のアカウントの記録・写真・アラームをこの端末から削除します。${await describeUnsyncedLoss(runtime)}`,
+    message: `${await describeUnsyncedLoss(runtime)}切り替えると、前のアカウントの記録・写真・アラームをこの端末から削除します。`,
     confirmLabel: '削除して切り替える',
     isDestructive: true,
   });
@@ -69,9 +71,7 @@ async function confirmSignOut(runtime: Runtime) {
   const lossWarning = await describeUnsyncedLoss(runtime);
   return requestConfirmation({
     title: 'サインアウトしますか？',
-    message: `この端末から、記録・写真・PDF・アラーム・カレンダーの予定を削除します。${
-      lossWarning || '同期済みの記録は、もう一度サインインすると戻ります。'
-    }`,
+    message: `${lossWarning}この端末から、記録・写真・PDF・アラーム・カレンダーの予定を削除します。同期済みの記録は、もう一度サインインすると戻ります。`,
     confirmLabel: lossWarning ? '削除してサインアウト' : 'サインアウトする',
     isDestructive: lossWarning !== '',
   });

@@ -55,7 +55,7 @@ test('an interrupted restore does not open the diary, and can be resumed', async
   await screen.findByText('記録を読み込めませんでした');
 
   phone.standInServer.setFault(undefined);
-  await pressButton('もう一度読み込む');
+  await pressButton('続きから読み込む');
 
   expect(await screen.findByText(/64/)).toBeOnTheScreen();
 });

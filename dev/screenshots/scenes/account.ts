@@ -99,19 +99,21 @@ export const scenes: Scene[] = [
   {
     name: 'settings-offline',
     records,
-    prepare: (fakes) => fakes.network.setOnline(false),
-    act: async (page) => {
-      await pressButton(page, '症状なし');
-      await pressButton(page, '設定');
-      await page.getByText(/あとで自動的に同期します/).scrollIntoViewIfNeeded();
+    path,
+    prepare: ({ network, keyValueStorage: { values } }) => {
+      const key = 'records/account/profile';
+      values.set(key, values.get(key)?.replaceAll('"synced"', '"local"') ?? '[]');
+      values.set('queue', JSON.stringify([key]));
+      network.setOnline(false);
     },
+    act: (page) => page.getByText(/あとで自動的に同期します/).scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-sync-notices',
     records,
     path,
     prepare: prepareSyncReview,
-    act: (page) => page.getByText('変更が重なった記録').scrollIntoViewIfNeeded(),
+    act: (page) => page.getByText('重なった変更').scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-sync-review',

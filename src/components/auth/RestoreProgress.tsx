@@ -20,9 +20,9 @@ export function RestoreProgress() {
         icon="cloud-alert-outline"
         tone="error"
         title="記録を読み込めませんでした"
-        message={`${syncFailureMessages[failure]}\n読み込みは、続きから再開できます。`}
+        message={syncFailureMessages[failure]}
       >
-        <Button label="もう一度読み込む" onPress={syncEngine.requestSync} />
+        <Button label="続きから読み込む" onPress={syncEngine.requestSync} />
       </EmptyState>
     );
   }

@@ -31,7 +31,7 @@ export function SyncReview({ summary: { invalidRecords, conflicts } }: { summary
         </Section>
       )}
       {conflicts.length > 0 && (
-        <Section title="変更が重なった記録" hint={`${conflicts.length}件`}>
+        <Section title="重なった変更" hint={`${conflicts.length}件`}>
           <AppText variant="secondary" isMuted>
             ほかの端末でも変更されていたため、あとから変更された内容を残しました。
           </AppText>

@@ -36,7 +36,7 @@ export function SyncSection() {
               <ListRow
                 icon="call-merge"
                 tone="meal"
-                title="変更が重なった記録"
+                title="重なった変更"
                 value={`${summary.conflicts.length}件`}
                 onPress={openSyncReview}
               />
@@ -53,17 +53,19 @@ export function SyncSection() {
   );
 }
 
-function SyncStatusRow({ summary: { pendingCount, lastSyncedAt } }: { summary: SyncSummary }) {
+function SyncStatusRow({ summary }: { summary: SyncSummary }) {
+  const { pendingCount, invalidRecords, lastSyncedAt } = summary;
   const { syncEngine } = useRuntime();
   const { isSyncing, failure } = useSyncStatus();
   const today = useToday();
   const isWaiting = pendingCount > 0 || failure !== undefined;
   const waitingTitle = pendingCount > 0 ? `同期待ち ${pendingCount}件` : '同期待ち';
+  const idleTitle = invalidRecords.length > 0 ? '一部が未送信' : '同期済み';
   return (
     <ListRow
       icon={isWaiting ? 'cloud-clock-outline' : 'cloud-check-outline'}
       tone={isWaiting ? 'meal' : 'primary'}
-      title={isWaiting ? waitingTitle : '同期済み'}
+      title={isWaiting ? waitingTitle : idleTitle}
       subtitle={lastSyncedAt && `最終 ${formatRelativeDateTime(lastSyncedAt, today)}`}
       action={
         <Button

@@ -10,21 +10,23 @@ export default function DeleteAccountRoute() {
     <StackScreen
       title="アカウントを削除"
       footer={
-        <Button
-          label="アカウントを削除する"
-          variant="danger"
-          isBusy={isDeleting}
-          onPress={requestDeletion}
-        />
+        <>
+          {hasFailed && (
+            <Banner
+              icon="cloud-alert-outline"
+              tone="error"
+              message="サーバーに接続できず、削除できませんでした。通信の状態を確かめて、もう一度お試しください。"
+            />
+          )}
+          <Button
+            label="アカウントを削除する"
+            variant="danger"
+            isBusy={isDeleting}
+            onPress={requestDeletion}
+          />
+        </>
       }
     >
-      {hasFailed && (
-        <Banner
-          icon="cloud-alert-outline"
-          tone="error"
-          message="サーバーに接続できず、削除できませんでした。この端末の記録は残っています。通信の状態を確かめて、もう一度お試しください。"
-        />
-      )}
       <TextCard
         icon="delete-outline"
         tone="error"
