@@ -33,6 +33,16 @@ const daytimeReadings = ['2027-01-03', '2027-01-09'].map((date): Draft => ({
   diastolic: 92,
 }));
 
+const photoMeals = ['2026-12-23', '2027-01-04', '2027-01-08'].map((date): Draft => ({
+  ...owner,
+  entityType: 'meal',
+  id: date,
+  at: toSampleTime(date, '15:00'),
+  slot: 'snack',
+  items: [],
+  note: 'いただきもの',
+}));
+
 const selectPeriod = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** The list mounts its cards as it scrolls, so `title` may not exist at first. */
@@ -77,6 +87,7 @@ export const scenes: Scene[] = [
   createCardScene('pressure-daytime', 'vitals', '血圧', [...family, ...daytimeReadings]),
   createCardScene('pulse', 'vitals', '脈拍'),
   createCardScene('weight', 'vitals', '体重'),
+  createCardScene('partial-meals', 'meals', 'エネルギー', [...family, ...photoMeals]),
   createCardScene('salt', 'meals', '食塩相当量'),
   createCardScene('infusions', 'medicines', '点滴'),
   createCardScene('as-needed', 'medicines', 'つらいときのお薬'),

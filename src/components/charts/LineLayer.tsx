@@ -20,13 +20,13 @@ interface LineLayerProps {
   series: readonly Series<PointShape>[];
 }
 
-/** Straight segments between the recorded days of each series, with a mark on each day. */
+/** Straight segments between the values of each series, with a mark on each value. */
 export const LineLayer = memo(function LineLayer({ plot, axis, series }: LineLayerProps) {
   const radius = getPointRadius(Math.max(...series.map(({ values }) => values.length)));
   // LineChart invents a value for an item without one, so only recorded days are passed.
   const lines = series.map(({ color, values }) => ({
     color,
-    data: values.map(({ date, value }) => ({ x: plot.getX(date), value: value - axis.min })),
+    data: values.map((item) => ({ x: plot.getValueX(item), value: item.value - axis.min })),
   }));
   return (
     <>
@@ -62,7 +62,7 @@ export const LineLayer = memo(function LineLayer({ plot, axis, series }: LineLay
             key={index}
             style={style}
             radius={radius}
-            points={values.map(({ date, value }) => ({ x: plot.getX(date), y: plot.getY(value) }))}
+            points={values.map((item) => ({ x: plot.getValueX(item), y: plot.getY(item.value) }))}
           />
         ))}
       </Svg>

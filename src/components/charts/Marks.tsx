@@ -35,18 +35,12 @@ interface BarMarksProps {
 }
 
 export function BarMarks({ style: { mark, color }, boxes }: BarMarksProps) {
-  const stroke = { stroke: color, strokeWidth: borderWidths.thin };
-  return (
-    <>
-      <Path
-        d={boxes.map(getBoxPath).join('')}
-        fill={mark === 'solid' ? color : colors.surface}
-        strokeLinejoin="round"
-        {...stroke}
-      />
-      {mark === 'hatched' && <Path d={boxes.map(getHatchPath).join('')} {...stroke} />}
-    </>
-  );
+  const path = boxes.map(getBoxPath).join('');
+  if (mark === 'solid') return <Path d={path} fill={color} />;
+  // A full stroke would fill a narrow bar, which would then look solid.
+  const strokeWidth = Math.min(borderWidths.thin, ...boxes.map(({ width }) => width / 4));
+  const hatchPath = mark === 'hatched' ? boxes.map(getHatchPath).join('') : '';
+  return <Path d={path + hatchPath} fill="none" stroke={color} strokeWidth={strokeWidth} />;
 }
 
 /** Each of `points` is the tip of a mark. */

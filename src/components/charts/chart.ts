@@ -13,9 +13,14 @@ export interface SeriesStyle<Mark = PointShape | BarPattern> {
   label?: string;
 }
 
+export interface ChartValue extends DailyValue {
+  /** The time of day, from 0 to 1. A value without it is drawn in the middle of its day. */
+  dayFraction?: number;
+}
+
 export interface Series<Mark> extends SeriesStyle<Mark> {
   /** Recorded days only, oldest first. */
-  values: readonly DailyValue[];
+  values: readonly ChartValue[];
 }
 
 interface ChartBase {

@@ -4,7 +4,7 @@ import { sortBy } from '../../domain/collections';
 import { countDays, getDaysBetween, type LocalDate } from '../../domain/dates';
 import { formatDecimal } from '../../domain/numbers';
 import { getDateTicks } from '../../domain/statistics/axis';
-import type { Chart } from './chart';
+import type { Chart, ChartValue } from './chart';
 
 /** Charts with labels of up to this length have aligned date axes. */
 const MIN_LABEL_LENGTH = 3;
@@ -26,6 +26,7 @@ export function createPlot({ range, axis, isTall }: Chart, chartWidth: number, f
   const bottom = top + (isTall ? chartSizes.tallPlotHeight : chartSizes.plotHeight);
   const dayWidth = (right - left) / countDays(range);
   const dateLabelWidth = chartSizes.dateLabelWidth * fontScale;
+  const getX = (date: LocalDate) => left + (getDaysBetween(range.from, date) + 0.5) * dayWidth;
   return {
     left,
     right,
@@ -37,7 +38,9 @@ export function createPlot({ range, axis, isTall }: Chart, chartWidth: number, f
     dateTicks: getDateTicks(range, Math.floor((right - left) / dateLabelWidth)),
     /** The size of a drawing layer, which includes the marks on the plot's edges. */
     canvas: { width: chartWidth, height: bottom + spacing.sm },
-    getX: (date: LocalDate) => left + (getDaysBetween(range.from, date) + 0.5) * dayWidth,
+    getX,
+    getValueX: ({ date, dayFraction = 0.5 }: ChartValue) =>
+      getX(date) + (dayFraction - 0.5) * dayWidth,
     getY: (value: number) => bottom - ((value - axis.min) / (axis.max - axis.min)) * (bottom - top),
   };
 }

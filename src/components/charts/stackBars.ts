@@ -3,7 +3,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { BarPattern, Series } from './chart';
 import type { Plot } from './plot';
 
-const BAR_WIDTH_RATIO = 0.55;
+const BAR_WIDTH_RATIO = 0.68;
 
 /** Returns each series with its boxes, which stand on those of the series before it. */
 export function stackBars(plot: Plot, series: readonly Series<BarPattern>[]) {

@@ -69,6 +69,6 @@ export function describeMood({ mood, infusionDates }: SymptomTrendData, range: D
       date,
       cells: [`${roundHalfUp(value, 1)}`, formatNearestMood(value)],
     })),
-    note: `1 ${formatMood(moodAxis.min)} 〜 5 ${formatMood(moodAxis.max)}。何度か記録した日は平均です。`,
+    note: `1 ${formatMood(moodAxis.min)} 〜 5 ${formatMood(moodAxis.max)}。1日ごとの平均です。`,
   };
 }

@@ -1,6 +1,6 @@
 import { tones } from '../../constants/theme';
 import { groupBy, sortBy } from '../../domain/collections';
-import type { DateRange } from '../../domain/dates';
+import { toInstant, type DateRange, type LocalDate } from '../../domain/dates';
 import { getValueAxis } from '../../domain/statistics/axis';
 import type { VitalStatistics } from '../../domain/statistics/vitals';
 import {
@@ -18,6 +18,7 @@ import type { IconName } from '../ui/Icon';
 import { NO_VALUE, type Trend } from './trend';
 
 const PRESSURE_STEP = 10;
+const DAY_MS = 86_400_000;
 
 const windowStyles: Record<VitalWindow, SeriesStyle<PointShape>> = {
   morning: { mark: 'dot', color: tones.vital.color },
@@ -83,14 +84,23 @@ function describePressure({ pressure }: VitalStatistics, range: DateRange): Tren
   };
 }
 
+/** A reading after midnight that belongs to `date` is at the end of that day. */
+const getDayFraction = (date: LocalDate, instant: string) =>
+  Math.min(1, (Date.parse(instant) - toInstant(date).getTime()) / DAY_MS);
+
 function describeMeasure(statistics: VitalStatistics, name: MeasureName, range: DateRange): Trend {
   const { label, unit } = measures[name];
   const summary = statistics.measures[name];
-  const dailyValues = summary?.dailyValues ?? [];
-  const readingsByDate = groupBy(summary?.values ?? [], ({ date }) => date);
-  const series = [{ mark: 'dot', color: tones.vital.color, values: dailyValues }] as const;
+  // Every reading is drawn, because a daily mean would hide a fever of a few hours.
+  const values = statistics.readings.flatMap(({ date, reading }) => {
+    const value = reading[name];
+    return value === undefined
+      ? []
+      : [{ date, value, dayFraction: getDayFraction(date, reading.at) }];
+  });
+  const readingsByDate = groupBy(values, ({ date }) => date);
+  const series = [{ mark: 'dot', color: tones.vital.color, values }] as const;
   const formatValue = (value: number) => formatMeasure(name, value);
-  const hasRepeatedDay = dailyValues.length < (summary?.values.length ?? 0);
   return {
     id: name,
     title: label,
@@ -119,7 +129,6 @@ function describeMeasure(statistics: VitalStatistics, name: MeasureName, range: 
       date,
       cells: [`${readings.map(({ value }) => formatValue(value)).join('、')} ${unit}`],
     })),
-    note: hasRepeatedDay ? '何度か測った日は、平均をグラフにしています。' : undefined,
   };
 }
 
