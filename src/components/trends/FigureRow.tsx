@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useFontScale';
 import { AppText } from '../ui/AppText';
 import { describeFigure, type Figure } from './trend';
 
 export function FigureRow({ figures }: { figures: readonly Figure[] }) {
+  const valueVariant = useIsNarrow() ? 'heading' : 'title';
   return (
     <View style={styles.row}>
       {figures.map((figure) => (
@@ -18,7 +20,7 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
             {figure.label}
           </AppText>
           <View style={styles.value}>
-            <AppText variant="title">{figure.value}</AppText>
+            <AppText variant={valueVariant}>{figure.value}</AppText>
             {!!figure.suffix && (
               <AppText variant="caption" isMuted>
                 {figure.suffix}

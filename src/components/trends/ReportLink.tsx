@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { borderWidths, colors, radii, sizes, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useFontScale';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
@@ -11,7 +12,7 @@ export function ReportLink() {
         leading={<Icon name="file-chart-outline" size={sizes.iconLarge} color={colors.primary} />}
         title="診察レポートを作る"
         titleColor={colors.primary}
-        subtitle="先生に見せるPDFにまとめます"
+        subtitle={useIsNarrow() ? '先生に見せるPDFです' : '先生に見せるPDFにまとめます'}
         onPress={() => router.push('/report')}
       />
     </View>

@@ -3,12 +3,14 @@ import { borderWidths, colors, sizes, spacing } from '../../constants/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { formatDay, formatShortDay } from '../../domain/dateFormat';
 import type { LocalDate } from '../../domain/dates';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale, useIsNarrow } from '../../hooks/useFontScale';
 import { INFUSION_LABEL, InfusionSwatch } from '../charts/ChartLegend';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { describeRow, NO_VALUE, type Trend, type TrendRow } from './trend';
+
+const MAX_NARROW_COLUMN_COUNT = 2;
 
 interface TrendTableProps {
   trend: Trend;
@@ -17,9 +19,11 @@ interface TrendTableProps {
   onOpenDate(date: LocalDate): void;
 }
 
-/** The days of a trend, newest first. With large text, a day's values go under its date. */
+/** The days of a trend, newest first. When the columns do not fit, values go under their date. */
 export function TrendTable({ trend, maxRowCount, onOpenDate }: TrendTableProps) {
-  const isStacked = useFontScale() > MAX_COMPACT_FONT_SCALE;
+  const hasLargeText = useFontScale() > MAX_COMPACT_FONT_SCALE;
+  const isNarrow = useIsNarrow();
+  const isStacked = hasLargeText || (isNarrow && trend.columns.length > MAX_NARROW_COLUMN_COUNT);
   const rows = [...trend.rows].reverse().slice(0, maxRowCount);
   return (
     <View>
@@ -28,7 +32,7 @@ export function TrendTable({ trend, maxRowCount, onOpenDate }: TrendTableProps) 
           {['日付', ...trend.columns].map((column, index) => (
             <AppText
               key={column}
-              variant="secondary"
+              variant="caption"
               isMuted
               style={index === 0 ? styles.dateCell : styles.cell}
             >

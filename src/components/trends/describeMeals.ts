@@ -1,6 +1,7 @@
 import { tones } from '../../constants/theme';
 import type { DateRange } from '../../domain/dates';
 import {
+  formatNutrient,
   formatNutrientValue,
   nutrientLabels,
   nutrients,
@@ -23,7 +24,7 @@ const icons: Record<Nutrient, IconName> = {
 
 function formatTotal(nutrient: Nutrient, { value, isPartial }: NutrientTotal): string {
   if (value === undefined) return '数値なし';
-  return `${formatNutrientValue(nutrient, value)}${isPartial ? ' (一部)' : ''}`;
+  return `${formatNutrient(nutrient, value)}${isPartial ? ' (一部)' : ''}`;
 }
 
 function describeNutrient(statistics: MealStatistics, nutrient: Nutrient, range: DateRange): Trend {
@@ -56,7 +57,7 @@ function describeNutrient(statistics: MealStatistics, nutrient: Nutrient, range:
         { mark: 'hatched', color, label: '一部', values: values.filter((day) => day.isPartial) },
       ],
     },
-    columns: [`合計(${unit})`, '食事'],
+    columns: ['合計', '食事'],
     rows: days.map(({ date, totals, mealCount }) => ({
       date,
       cells: [formatTotal(nutrient, totals[nutrient]), `${mealCount}回`],

@@ -1,6 +1,6 @@
 import { tones } from '../../constants/theme';
 import { groupBy, sortBy } from '../../domain/collections';
-import { toInstant, type DateRange, type LocalDate } from '../../domain/dates';
+import { toLocalDate, type DateRange, type LocalDate } from '../../domain/dates';
 import { getValueAxis } from '../../domain/statistics/axis';
 import type { VitalStatistics } from '../../domain/statistics/vitals';
 import {
@@ -18,7 +18,6 @@ import type { IconName } from '../ui/Icon';
 import { NO_VALUE, type Trend } from './trend';
 
 const PRESSURE_STEP = 10;
-const DAY_MS = 86_400_000;
 
 const windowStyles: Record<VitalWindow, SeriesStyle<PointShape>> = {
   morning: { mark: 'dot', color: tones.vital.color },
@@ -85,8 +84,10 @@ function describePressure({ pressure }: VitalStatistics, range: DateRange): Tren
 }
 
 /** A reading after midnight that belongs to `date` is at the end of that day. */
-const getDayFraction = (date: LocalDate, instant: string) =>
-  Math.min(1, (Date.parse(instant) - toInstant(date).getTime()) / DAY_MS);
+function getDayFraction(date: LocalDate, instant: string): number {
+  const time = new Date(instant);
+  return toLocalDate(time) === date ? (time.getHours() + time.getMinutes() / 60) / 24 : 1;
+}
 
 function describeMeasure(statistics: VitalStatistics, name: MeasureName, range: DateRange): Trend {
   const { label, unit } = measures[name];
