@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { categoryIcons } from './mealIcons';
-import { MealItemSheet } from './MealItemSheet';
+import { MealItemForm } from './MealItemForm';
 
 interface FoodSearchProps {
   /** The meal's items. Each selection changes them at once, so closing loses nothing. */
@@ -72,7 +72,7 @@ export function FoodSearch({ items, onChange, onClose }: FoodSearchProps) {
         credits={[...foodCredits, '1食の量と料理の材料は、このアプリが定めた目安です。']}
       />
       {manualLabel !== undefined && (
-        <MealItemSheet
+        <MealItemForm
           isNew
           item={{ label: manualLabel, multiplier: 1 }}
           onSave={addManualItem}

@@ -9,7 +9,7 @@ import { FieldRow } from '../ui/FieldRow';
 import { Section } from '../ui/Section';
 import { FoodSearch } from './FoodSearch';
 import { MealItemRow } from './MealItemRow';
-import { MealItemSheet } from './MealItemSheet';
+import { MealItemForm } from './MealItemForm';
 import { NutrientSummary } from './NutrientSummary';
 
 const BLANK_ITEM: MealItem = { label: '', multiplier: 1 };
@@ -22,13 +22,13 @@ interface MealItemsFieldProps {
 
 export function MealItemsField({ items, error, onChange }: MealItemsFieldProps) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  /** The index of the item in the sheet. `items.length` stands for a new item. */
+  /** The index of the item being edited. `items.length` stands for a new item. */
   const [editedIndex, setEditedIndex] = useState<number>();
 
   const setItem = (index: number, item: MealItem) =>
     onChange([...items.slice(0, index), item, ...items.slice(index + 1)]);
 
-  function openSheet(index: number) {
+  function openItemForm(index: number) {
     Keyboard.dismiss();
     setEditedIndex(index);
   }
@@ -43,7 +43,7 @@ export function MealItemsField({ items, error, onChange }: MealItemsFieldProps) 
               key={index}
               item={item}
               onChange={(changed) => setItem(index, changed)}
-              onEdit={() => openSheet(index)}
+              onEdit={() => openItemForm(index)}
               onRemove={() => onChange(items.filter((_, other) => other !== index))}
             />
           ))}
@@ -60,7 +60,7 @@ export function MealItemsField({ items, error, onChange }: MealItemsFieldProps) 
           label="手入力"
           icon="pencil-outline"
           variant="outline"
-          onPress={() => openSheet(items.length)}
+          onPress={() => openItemForm(items.length)}
         />
       </FieldRow>
       {items.length > 0 && (
@@ -70,7 +70,7 @@ export function MealItemsField({ items, error, onChange }: MealItemsFieldProps) 
         <FoodSearch items={items} onChange={onChange} onClose={() => setIsSearchOpen(false)} />
       )}
       {editedIndex !== undefined && (
-        <MealItemSheet
+        <MealItemForm
           item={items[editedIndex] ?? BLANK_ITEM}
           isNew={editedIndex === items.length}
           onSave={(item) => {

@@ -31,7 +31,11 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps) {
         <View>
           <MealPhoto photo={photo} />
           <View style={styles.removeButton}>
-            <IconButton icon="close" label="写真を外す" onPress={() => onChange(undefined)} />
+            <IconButton
+              icon="trash-can-outline"
+              label="写真を外す"
+              onPress={() => onChange(undefined)}
+            />
           </View>
         </View>
       )}
