@@ -5,7 +5,7 @@ import { getEarliestMoveDate, getMovableInterval } from '../../domain/doses/dose
 import type { Dose } from '../../domain/doses/doses';
 import type { DoseSchedule } from '../../domain/records';
 import { useNow } from '../../hooks/useClock';
-import { useMoveDoses, type MoveScope } from '../../hooks/useDoseActions';
+import type { MoveScope } from '../../hooks/useDoseActions';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';
@@ -13,20 +13,17 @@ import { Sheet } from '../ui/Sheet';
 import { RadioRow } from '../ui/ToggleRows';
 
 interface MoveDoseSheetProps {
-  /** Infusions of one time, which move together. */
-  doses: [Dose, ...Dose[]];
+  dose: Dose;
   schedules: DoseSchedule[];
-  onMoved(): void;
+  onMove(date: LocalDate, scope: MoveScope): unknown;
   onClose(): void;
 }
 
-export function MoveDoseSheet({ doses, schedules, onMoved, onClose }: MoveDoseSheetProps) {
-  const [dose] = doses;
+export function MoveDoseSheet({ dose, schedules, onMove, onClose }: MoveDoseSheetProps) {
   const now = useNow();
   const earliestDate = getEarliestMoveDate(dose, now);
   const [pickedDate, setPickedDate] = useState<LocalDate>(addDays(dose.date, 1));
   const [scope, setScope] = useState<MoveScope>('single');
-  const move = useMoveDoses(doses, onMoved);
   const date = pickedDate < earliestDate ? earliestDate : pickedDate;
   const intervalDays = getMovableInterval(schedules, dose, date, now);
 
@@ -55,11 +52,7 @@ export function MoveDoseSheet({ doses, schedules, onMoved, onClose }: MoveDoseSh
           />
         </RowGroup>
       )}
-      <Button
-        label="予定を変更する"
-        isBusy={move.isRunning}
-        onPress={() => move.run(date, scope)}
-      />
+      <Button label="予定を変更する" onPress={() => onMove(date, scope)} />
     </Sheet>
   );
 }

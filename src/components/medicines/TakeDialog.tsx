@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { formatRelativeDateTime } from '../../domain/dateFormat';
+import type { LocalDate } from '../../domain/dates';
 import { canSnooze } from '../../domain/doses/doseAgenda';
 import type { Dose } from '../../domain/doses/doses';
 import { getTakeAllLabel, getTakeLabel, isActive } from '../../domain/medicines/medication';
@@ -9,9 +10,10 @@ import { addHonorific } from '../../domain/profiles';
 import type { DoseSchedule } from '../../domain/records';
 import { SNOOZE_MINUTES } from '../../domain/reminders/snooze';
 import { useNow, useToday } from '../../hooks/useClock';
+import { useMoveDoses, type MoveScope } from '../../hooks/useDoseActions';
+import { goBack } from '../../hooks/useLeaveGuard';
 import { useActiveProfile } from '../../hooks/useProfiles';
 import { useTakeDialog } from '../../hooks/useTakeDialog';
-import { goBack } from '../../hooks/useLeaveGuard';
 import { StackScreen } from '../layout/StackScreen';
 import { ActiveProfileChip } from '../profiles/ProfileChip';
 import { AppText } from '../ui/AppText';
@@ -36,10 +38,15 @@ export function TakeDialog({ doses, schedules }: TakeDialogProps) {
   const [isMoving, setIsMoving] = useState(false);
   const { openDoses, answerDoses } = dialog;
   const [firstDose] = openDoses;
-  const [infusion, ...otherInfusions] = openDoses.filter(
-    ({ medication }) => medication.route === 'infusion',
-  );
+  const infusions = openDoses.filter(({ medication }) => medication.route === 'infusion');
+  const [infusion] = infusions;
+  const move = useMoveDoses(infusions, dialog.complete);
   const isSingle = openDoses.length === 1;
+
+  function moveInfusions(date: LocalDate, scope: MoveScope) {
+    setIsMoving(false);
+    return move.run(date, scope);
+  }
 
   const footer = firstDose ? (
     <>
@@ -114,9 +121,9 @@ export function TakeDialog({ doses, schedules }: TakeDialogProps) {
       )}
       {infusion && isMoving && (
         <MoveDoseSheet
-          doses={[infusion, ...otherInfusions]}
+          dose={infusion}
           schedules={schedules}
-          onMoved={dialog.complete}
+          onMove={moveInfusions}
           onClose={() => setIsMoving(false)}
         />
       )}

@@ -47,7 +47,7 @@ export interface Dose {
 
 const MISSED_AFTER_MS = 2 * 3_600_000;
 
-export const createDoseId = (medicationId: string, date: LocalDate, timeOfDay: string) =>
+const createDoseId = (medicationId: string, date: LocalDate, timeOfDay: string) =>
   `${medicationId}:${date}:${timeOfDay}`;
 
 export const isDoseId = (text: string) =>

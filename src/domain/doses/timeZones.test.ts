@@ -1,4 +1,3 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import fc from 'fast-check';
 import {
   createTimes,
@@ -6,11 +5,12 @@ import {
   formatDue,
   toDate,
 } from '../../../test/support/doseFixtures';
+import { restoreTimeZone, setTimeZone } from '../../../test/support/timeZone';
 import { groupBy, sortBy } from '../collections';
 import { padTwoDigits } from '../dates';
 import { isAnswered } from './doses';
 
-declare function setTimeZone(timeZone: string): void;
+afterAll(restoreTimeZone);
 
 const SEED = 20270110;
 const DAY_COUNT = 12;
