@@ -26,7 +26,10 @@ async function scanRefill(page: Page) {
   await page.getByText('使用中').waitFor();
 }
 
-const searchDrugs = (query: string) => (page: Page) => fillField(page, 'お薬の名前や成分', query);
+const searchDrugs = (query: string) => async (page: Page) => {
+  await fillField(page, 'お薬の名前や成分', query);
+  await page.getByText('この名前で手入力する').waitFor();
+};
 
 export const scenes: Scene[] = [
   { name: 'scan-permission', ...scanScene },

@@ -22,7 +22,7 @@ export function CameraPanel({ scanner }: { scanner: Scanner }) {
               QRコードを枠に合わせてください
             </AppText>
             <AppText variant="secondary" isMuted align="center">
-              薬局の明細書にある「お薬手帳用」のコードです
+              明細書の「お薬手帳用」のコードです
             </AppText>
           </View>
         )}

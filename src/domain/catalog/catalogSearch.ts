@@ -11,7 +11,7 @@ export interface SearchKeys {
 /** Each `text` holds the item's keys, each enclosed by the delimiter of its kind. */
 export type SearchIndex<Item> = readonly { item: Item; text: string }[];
 
-export interface SearchResult<Item> {
+interface SearchResult<Item> {
   /** The best matches, best first. */
   items: Item[];
   matchCount: number;

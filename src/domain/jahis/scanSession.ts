@@ -13,7 +13,7 @@ export interface QrSymbol {
   parity?: number;
 }
 
-export type DecodeContent = (content: string) => string;
+type DecodeContent = (content: string) => string;
 
 export interface ScanSession {
   symbols: readonly QrSymbol[];
