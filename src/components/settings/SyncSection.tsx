@@ -60,11 +60,12 @@ function SyncStatusRow({ summary }: { summary: SyncSummary }) {
   const today = useToday();
   const isWaiting = pendingCount > 0 || failure !== undefined;
   const waitingTitle = pendingCount > 0 ? `同期待ち ${pendingCount}件` : '同期待ち';
-  const idleTitle = invalidRecords.length > 0 ? '一部が未送信' : '同期済み';
+  const isComplete = !isWaiting && invalidRecords.length === 0;
+  const idleTitle = isComplete ? '同期済み' : '一部が未送信';
   return (
     <ListRow
-      icon={isWaiting ? 'cloud-clock-outline' : 'cloud-check-outline'}
-      tone={isWaiting ? 'meal' : 'primary'}
+      icon={isComplete ? 'cloud-check-outline' : 'cloud-clock-outline'}
+      tone={isComplete ? 'primary' : 'meal'}
       title={isWaiting ? waitingTitle : idleTitle}
       subtitle={lastSyncedAt && `最終 ${formatRelativeDateTime(lastSyncedAt, today)}`}
       action={
