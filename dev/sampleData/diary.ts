@@ -3,6 +3,8 @@ import type { Draft, SymptomEntry } from '../../src/domain/records';
 import { createRandom, type Random } from './random';
 import { CHILD_ID, PARENT_ID, toSampleTime, type SamplePeriod } from './samplePeriod';
 
+const SEED = 7;
+
 const symptomNotes = [
   '朝から指先がじんじんする',
   '入浴のあと、足の裏が熱く痛む',
@@ -147,7 +149,7 @@ function createChildRecords(date: LocalDate, random: Random): Draft[] {
 
 /** Symptom entries, vital readings and diary notes. */
 export function createDiarySamples(period: SamplePeriod): Draft[] {
-  const random = createRandom(11);
+  const random = createRandom(SEED);
   // Generating the newest day first makes recent records the same for every `dayCount`.
   return [...period.dates]
     .reverse()

@@ -56,7 +56,7 @@ export const getRangeEndingOn = (to: LocalDate, dayCount: number): DateRange => 
 });
 
 /** Returns the Monday-to-Sunday week that contains `date`. */
-export function getWeekRange(date: LocalDate): DateRange {
+function getWeekRange(date: LocalDate): DateRange {
   const from = addDays(date, -((getWeekday(date) + 6) % 7));
   return { from, to: addDays(from, 6) };
 }

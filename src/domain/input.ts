@@ -44,7 +44,7 @@ export function parseNumber(text: string, rule: NumberRule): FieldResult<number 
   return { value };
 }
 
-export const countCharacters = (text: string) => [...text].length;
+const countCharacters = (text: string) => [...text].length;
 
 // Control characters other than tab and line feed, and unpaired surrogates. PostgreSQL rejects some.
 const UNSTORABLE_PATTERN = /[\0-\x08\x0B-\x1F\x7F\uD800-\uDFFF]/gu;

@@ -68,7 +68,7 @@ export function parseReportRange(range: DateRange): FieldResult<DateRange> {
   return { value: range };
 }
 
-export const parseQuestion = (text: string) =>
+const parseQuestion = (text: string) =>
   parseText(text.replace(/\s*\n\s*/g, ' '), {
     label: '相談したいこと',
     maxLength: recordLimits.questionLength,

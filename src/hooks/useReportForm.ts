@@ -18,23 +18,17 @@ import { useLeaveGuard } from './useLeaveGuard';
 import { useActiveProfile } from './useProfiles';
 import { useRuntime } from './useRuntime';
 import { useStoreQuery } from './useStoreQuery';
+import { useVisits } from './useVisits';
 
 export interface ReportInput extends ReportOptions {
   /** `from` and `to` apply only when this is `custom`. */
   preset: RangePreset;
 }
 
-function useVisitsQuery() {
-  const profileId = useActiveProfile().id;
-  return useStoreQuery(['reportVisits', profileId], (store) =>
-    store.readCollection('visit', profileId),
-  );
-}
-
 export function useReportForm() {
   const { createId } = useRuntime();
   const today = useToday();
-  const visitsQuery = useVisitsQuery();
+  const visitsQuery = useVisits();
   const rangeSinceLastVisit = getRangeSinceLastVisit(visitsQuery.data ?? [], today);
   const last30Days = getRangeEndingOn(today, 30);
 

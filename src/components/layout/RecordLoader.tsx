@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { EntityType, RecordOf } from '../../domain/records';
-import { goBack } from '../../hooks/useLeaveGuard';
 import { useStoreSnapshot } from '../../hooks/useStoreQuery';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
+import { NotFoundState } from './NotFoundState';
 import { StackScreen } from './StackScreen';
 
 interface RecordLoaderProps<Type extends EntityType> {
@@ -37,18 +35,7 @@ export function RecordLoader<Type extends EntityType>({
   if (id === undefined || query.data?.record) return children(query.data?.record);
   return (
     <StackScreen title={title}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="file-search-outline"
-            tone="neutral"
-            title="この記録は見つかりません"
-            message="すでに削除された可能性があります。"
-          >
-            <Button label="前の画面に戻る" variant="outline" onPress={goBack} />
-          </EmptyState>
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => <NotFoundState noun="記録" />}</QueryView>
     </StackScreen>
   );
 }

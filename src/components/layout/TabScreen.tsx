@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useIsNarrow } from '../../hooks/useFontScale';
+import { useToastStore } from '../../stores/toastStore';
 import { ProfileSwitcher } from '../profiles/ProfileSwitcher';
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -34,6 +35,7 @@ export function TabScreen({
   children,
 }: TabScreenProps) {
   const insets = useSafeAreaInsets();
+  const hasToast = useToastStore((state) => state.toast !== undefined);
   const heading = (
     <AppText
       role="heading"
@@ -82,7 +84,13 @@ export function TabScreen({
           {children}
         </ScreenBody>
       )}
-      {floatingAction && <Button icon="plus" style={styles.floating} {...floatingAction} />}
+      {floatingAction && (
+        <Button
+          icon="plus"
+          style={[styles.floating, hasToast && styles.aboveToast]}
+          {...floatingAction}
+        />
+      )}
     </View>
   );
 }
@@ -104,6 +112,7 @@ const styles = StyleSheet.create({
   titleButton: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  aboveToast: { bottom: sizes.toastOffset + spacing.md },
   floating: {
     position: 'absolute',
     right: spacing.gutter,

@@ -32,8 +32,6 @@ export interface PressureSummary {
 export interface MeasureSummary {
   /** One element per reading, oldest first. */
   values: DailyValue[];
-  /** The unrounded mean of each day's readings, for graphs. */
-  dailyValues: DailyValue[];
   /** Over readings, not days. */
   mean: number;
   minimum: number;
@@ -68,9 +66,6 @@ function summarizePressure(readings: DatedReading[], window: VitalWindow): Press
   return { days, mean: getMeanPressure(days) };
 }
 
-const getMeanValue = (values: DailyValue[]) =>
-  getSum(values.map(({ value }) => value)) / values.length;
-
 function summarizeMeasure(readings: DatedReading[], name: MeasureName): MeasureSummary | undefined {
   const values: DailyValue[] = [];
   for (const { date, reading } of readings) {
@@ -81,17 +76,13 @@ function summarizeMeasure(readings: DatedReading[], name: MeasureName): MeasureS
   const numbers = values.map(({ value }) => value);
   return {
     values,
-    dailyValues: Array.from(
-      groupBy(values, ({ date }) => date),
-      ([date, dayValues]) => ({ date, value: getMeanValue(dayValues) }),
-    ),
-    mean: getMeanValue(values),
+    mean: getSum(numbers) / numbers.length,
     minimum: Math.min(...numbers),
     maximum: Math.max(...numbers),
   };
 }
 
-export const toDatedReading = (reading: VitalReading): DatedReading => ({
+const toDatedReading = (reading: VitalReading): DatedReading => ({
   date: getVitalDate(reading.at),
   window: getVitalWindow(reading.at),
   reading,

@@ -51,7 +51,7 @@ export function createPressureChart(
 
 function drawMeasure(
   name: MeasureName,
-  { dailyValues }: MeasureSummary,
+  { values: readings }: MeasureSummary,
   range: DateRange,
   left: number,
   width: number,
@@ -60,12 +60,12 @@ function drawMeasure(
   const bottom = MEASURE_CHART_HEIGHT - DATE_AXIS_HEIGHT - 4;
   const dates = createDateScale(range, left + 30, left + width - 16);
   const axis = getValueAxis(
-    dailyValues.map(({ value }) => value),
+    readings.map(({ value }) => value),
     minMeasureSteps[name],
     4,
   );
   const values = createValueScale(axis, 28, bottom);
-  const points = dailyValues.map(({ date, value }) => ({
+  const points = readings.map(({ date, value }) => ({
     x: dates.getX(date),
     y: values.getY(value),
   }));

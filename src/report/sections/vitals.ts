@@ -76,7 +76,7 @@ function createMeasureSections(vitals: VitalStatistics, range: DateRange): Secti
   return [
     {
       title,
-      note: 'グラフは日ごとの平均',
+      note: '点は1回ごとの測定',
       blocks: [createMeasureCharts(summaries, range), ...createTable(columns, rows)],
     },
   ];

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
+import { NotFoundState } from '../../../components/layout/NotFoundState';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { ActiveProfileChip } from '../../../components/profiles/ProfileChip';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryView } from '../../../components/ui/QueryView';
 import { VisitDetail } from '../../../components/visits/VisitDetail';
 import { openCompletionForm } from '../../../components/visits/visitNavigation';
-import { goBack } from '../../../hooks/useLeaveGuard';
 import { useVisits } from '../../../hooks/useVisits';
 
 export default function VisitDetailRoute() {
@@ -26,14 +25,7 @@ export default function VisitDetailRoute() {
               nextVisit={visits.find(({ id }) => id === visit.nextVisitId)}
             />
           ) : (
-            <EmptyState
-              icon="calendar-search"
-              tone="neutral"
-              title="この通院は見つかりません"
-              message="すでに削除された可能性があります。"
-            >
-              <Button label="前の画面に戻る" variant="outline" onPress={goBack} />
-            </EmptyState>
+            <NotFoundState noun="通院" />
           )
         }
       </QueryView>
