@@ -9,7 +9,7 @@ export function NotFoundState({ noun }: { noun: string }) {
       icon="file-search-outline"
       tone="neutral"
       title={`この${noun}は見つかりません`}
-      message="すでに削除された可能性があります。"
+      message="変更か削除をされた可能性があります。"
     >
       <Button label="前の画面に戻る" variant="outline" onPress={goBack} />
     </EmptyState>

@@ -4,7 +4,7 @@ import type { Medicines } from '../../services/queries/treatment';
 import { StackScreen } from '../layout/StackScreen';
 import { ActiveProfileChip } from '../profiles/ProfileChip';
 import { QueryView } from '../ui/QueryView';
-import { MedicineNotFound } from './MedicineNotFound';
+import { NotFoundState } from '../layout/NotFoundState';
 
 interface MedicinesLoaderProps {
   /** The title of the loading, error and not-found states. */
@@ -18,7 +18,7 @@ export function MedicinesLoader({ title, children }: MedicinesLoaderProps) {
   return (
     (query.data && children(query.data)) ?? (
       <StackScreen title={title} headerRight={<ActiveProfileChip />}>
-        <QueryView query={query}>{() => <MedicineNotFound />}</QueryView>
+        <QueryView query={query}>{() => <NotFoundState noun="お薬" />}</QueryView>
       </StackScreen>
     )
   );

@@ -1,7 +1,7 @@
 import { useDosesById } from '../../hooks/useTreatment';
 import { StackScreen } from '../layout/StackScreen';
 import { QueryView } from '../ui/QueryView';
-import { MedicineNotFound } from './MedicineNotFound';
+import { NotFoundState } from '../layout/NotFoundState';
 import { TAKE_DIALOG_TITLE, TakeDialog } from './TakeDialog';
 
 export function TakeDialogLoader({ doseIds }: { doseIds: string[] }) {
@@ -12,9 +12,7 @@ export function TakeDialogLoader({ doseIds }: { doseIds: string[] }) {
   }
   return (
     <StackScreen title={TAKE_DIALOG_TITLE}>
-      <QueryView query={query}>
-        {() => <MedicineNotFound title="この予定は見つかりません" />}
-      </QueryView>
+      <QueryView query={query}>{() => <NotFoundState noun="予定" />}</QueryView>
     </StackScreen>
   );
 }
