@@ -31,7 +31,11 @@ export async function openLocalAccount(runtime: Runtime): Promise<string | undef
     await eraseLocalAccount(runtime);
     return undefined;
   }
-  // The iOS keychain survives a reinstall, and the store does not.
-  if (accountId === undefined) await runtime.tokenStorage.deleteToken();
+  if (accountId === undefined) {
+    // The iOS keychain survives a reinstall, and the store does not.
+    await runtime.tokenStorage.deleteToken();
+    // Notifications survive an Android device transfer, and a crash after `recordStore.clear`.
+    await removeAllNotifications(runtime);
+  }
   return accountId;
 }

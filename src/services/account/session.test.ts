@@ -70,6 +70,14 @@ describe('resumeSession', () => {
     expect(await phone.tokenStorage.readToken()).toBeUndefined();
   });
 
+  test('cancels the notifications that remain without an account', async () => {
+    phone.keyValueStorage.values.clear();
+
+    await resumeSession(phone.restart());
+
+    expect(await phone.notificationScheduler.listPending()).toEqual([]);
+  });
+
   test('reports an expired session when records are stored without a token', async () => {
     await phone.tokenStorage.deleteToken();
 
