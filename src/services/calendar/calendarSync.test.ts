@@ -147,6 +147,15 @@ test('a cancellation made without the permission applies once it is granted agai
   expect(listEvents(runtime)).toEqual([]);
 });
 
+test('an event that the calendar refuses to delete does not block a later visit', async () => {
+  const runtime = await createRuntimeWithEvent();
+  const laterVisit = createVisit({ id: 'visit-2' });
+  jest.spyOn(runtime.calendar, 'deleteEvent').mockRejectedValue(new Error('Calendar is read-only'));
+  await runtime.recordStore.saveRecords([{ ...visit, status: 'cancelled' }, laterVisit]);
+  await expect(setCalendarEnabled(runtime, laterVisit, true)).rejects.toThrow('read-only');
+  expect(listEvents(runtime)).toHaveLength(2);
+});
+
 test('the toggle turns off on a phone without a writable calendar', async () => {
   const runtime = await createRuntime();
   runtime.calendar.createEvent = async () => undefined;

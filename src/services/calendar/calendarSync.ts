@@ -61,6 +61,13 @@ async function reconcileLink(
   return createdId === undefined ? undefined : { ...updatedLink, eventId: createdId };
 }
 
+/** Runs `task` for one item at a time, and throws the first error only after the last item. */
+async function runForEach<Item>(items: readonly Item[], task: (item: Item) => Promise<void>) {
+  const errors: unknown[] = [];
+  for (const item of items) await task(item).catch((error: unknown) => errors.push(error));
+  if (errors.length > 0) throw errors[0];
+}
+
 async function reconcileLinks(runtime: CalendarRuntime) {
   const { calendar, recordStore } = runtime;
   const links = Object.entries(await readLinks(recordStore));
@@ -71,11 +78,11 @@ async function reconcileLinks(runtime: CalendarRuntime) {
     profiles.map(({ id }) => recordStore.readCollection('visit', id)),
   );
   const visitsById = new Map(visitLists.flat().map((visit) => [visit.id, visit]));
-  for (const [visitId, link] of links) {
+  await runForEach(links, async ([visitId, link]) => {
     const profile = profiles.find(({ id }) => id === link.profileId);
     const nextLink = await reconcileLink(runtime, link, profile, visitsById.get(visitId));
     if (nextLink !== link) await writeLink(recordStore, visitId, nextLink);
-  }
+  });
 }
 
 /** Creates, updates and removes events so that they match the stored visits. */
@@ -102,9 +109,9 @@ export const setCalendarEnabled = (
 export const removeAllCalendarEvents = ({ calendar, recordStore }: CalendarRuntime) =>
   serialize(async () => {
     if ((await calendar.getPermission()) === 'granted') {
-      for (const { eventId } of Object.values(await readLinks(recordStore))) {
-        if (eventId) await calendar.deleteEvent(eventId);
-      }
+      const links = Object.values(await readLinks(recordStore));
+      const eventIds = links.flatMap(({ eventId }) => eventId ?? []);
+      await runForEach(eventIds, (eventId) => calendar.deleteEvent(eventId));
     }
     await recordStore.writeDeviceValue(DEVICE_VALUE_NAME, {});
   });
