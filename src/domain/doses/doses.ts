@@ -97,6 +97,14 @@ function pairLogs(times: readonly DoseTime[], logs: readonly DoseLog[]): Occurre
   return [...occurrences, ...unpairedOccurrences];
 }
 
+/** Gives a moved occurrence the amount of the version that governs at its new time. */
+function applyMovedAmount(occurrence: Occurrence, versions: readonly DoseSchedule[]): Occurrence {
+  const { time, log } = occurrence;
+  if (!log?.rescheduledAt) return occurrence;
+  const times = findVersionAt(versions, log.rescheduledAt)?.times;
+  return { log, time: times?.find(({ timeOfDay }) => timeOfDay === time?.timeOfDay) ?? time };
+}
+
 function createDose(
   medication: Medication,
   scheduledDate: LocalDate,
@@ -155,7 +163,12 @@ export function listDoses(treatment: Treatment, range: DateRange, now: Date): Do
       const dateLogs = logsByDate.get(date);
       if (times.length === 0 && !dateLogs) continue;
       for (const occurrence of pairLogs(times, dateLogs ?? [])) {
-        const dose = createDose(medication, date, occurrence, missedUntil);
+        const dose = createDose(
+          medication,
+          date,
+          applyMovedAmount(occurrence, versions),
+          missedUntil,
+        );
         if (isInRange(dose.date, range) && !isMovedPastStop(dose)) doses.push(dose);
       }
     }

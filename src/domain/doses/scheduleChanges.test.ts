@@ -75,6 +75,17 @@ describe('changeSchedule', () => {
     expect(fixture.listDoses('7/1 12:00', '7/1').map((dose) => dose.dosePerTake)).toEqual([1, 2]);
   });
 
+  test('a postponed infusion has the amount that applies on its new date', () => {
+    const medication = fixture.addMedicine('7/1 09:00', infusionOptions);
+    fixture.saveDrafts(moveDose(fixture.getDose('7/6 09:00', '7/7'), toTime('7/9 10:00')));
+    fixture.changePattern('7/8 09:00', medication, {
+      times: createAmount(2, '10:00'),
+      intervalDays: 14,
+      anchorDate: toDate('7/21'),
+    });
+    expect(fixture.getDose('7/9 09:00', '7/9').dosePerTake).toBe(2);
+  });
+
   test('changing back discards the version that has not begun', () => {
     const medication = fixture.addMedicine('7/1 06:00');
     fixture.changePattern('7/1 12:00', medication, { times: createTimes('09:00') });
