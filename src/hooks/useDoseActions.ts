@@ -2,7 +2,6 @@ import { formatDay, formatShortDay } from '../domain/dateFormat';
 import { addDays, toLocalDate, type LocalDate } from '../domain/dates';
 import {
   answerDose,
-  getDefaultTakenTime,
   moveDose,
   recordUnscheduledDose,
   type DoseAnswer,
@@ -43,13 +42,7 @@ export function useAnswerDoses() {
 
   return async (doses: Dose[], answer: DoseAnswer) => {
     const { now } = getContext();
-    const saved = doses.map((dose) =>
-      answerDose(
-        dose,
-        { ...answer, takenAt: answer.takenAt ?? getDefaultTakenTime(dose, now) },
-        now,
-      ),
-    );
+    const saved = doses.map((dose) => answerDose(dose, answer, now));
     const takenAt = saved[0]?.takenAt;
     const seriesChanges = takenAt ? await askToMoveSeries(doses, toLocalDate(takenAt)) : [];
     const verb = answer.status === 'taken' ? '記録しました' : 'スキップしました';

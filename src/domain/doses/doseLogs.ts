@@ -12,7 +12,7 @@ const MAX_MATCH_DAYS = 15;
 
 export interface DoseAnswer {
   status: 'taken' | 'skipped';
-  /** The default is `now`. */
+  /** The default is `getDefaultTakenTime`. */
   takenAt?: Date;
   /** The default is the scheduled amount. */
   dosePerTake?: number;
@@ -31,11 +31,18 @@ const createScheduledLog = (dose: Dose) =>
     rescheduledAt: dose.log?.rescheduledAt,
   }) as const;
 
+/** A dose of an earlier day is assumed to have been taken on time, and any other dose now. */
+export const getDefaultTakenTime = (dose: Dose, now: Date) =>
+  dose.status === 'missed' && dose.date < toLocalDate(now) ? new Date(dose.dueAt) : now;
+
 /** Returns the log that marks `dose` as taken or skipped. */
 export const answerDose = (dose: Dose, answer: DoseAnswer, now: Date): Draft<DoseLog> => ({
   ...createScheduledLog(dose),
   status: answer.status,
-  takenAt: answer.status === 'taken' ? (answer.takenAt ?? now).toISOString() : undefined,
+  takenAt:
+    answer.status === 'taken'
+      ? (answer.takenAt ?? getDefaultTakenTime(dose, now)).toISOString()
+      : undefined,
   actedAt: now.toISOString(),
   dosePerTake: answer.dosePerTake ?? dose.dosePerTake,
   unit: dose.unit,
@@ -122,7 +129,3 @@ export function recordDose(
 /** An answer can be changed for 24 hours after it was first given. */
 export const isLogEditable = (log: DoseLog, now: Date) =>
   now.getTime() - Date.parse(log.actedAt ?? log.updatedAt) < EDITABLE_MS;
-
-/** A dose of an earlier day is assumed to have been taken on time, and any other dose now. */
-export const getDefaultTakenTime = (dose: Dose, now: Date) =>
-  dose.status === 'missed' && dose.date < toLocalDate(now) ? new Date(dose.dueAt) : now;

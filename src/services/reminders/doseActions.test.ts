@@ -50,6 +50,14 @@ test('a repeated response changes nothing', async () => {
   expect(await readDoses(runtime)).toEqual(expectedDoses);
 });
 
+test("yesterday's missed dose is recorded at its due time", async () => {
+  const runtime = await createRuntime();
+  runtime.clock.setTime('2027-01-11T07:00');
+  await applyDoseAction(runtime, firstDoseTarget, 'taken');
+  const [dose] = await readDoses(runtime);
+  expect(dose?.log?.takenAt).toBe(new Date('2027-01-10T12:00').toISOString());
+});
+
 test('a dose that was moved to another day can be answered', async () => {
   const runtime = await createRuntime();
   const dueAt = new Date('2027-01-15T09:00');
