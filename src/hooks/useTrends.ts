@@ -2,12 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { getRangeEndingOn, type DateRange, type LocalDate } from '../domain/dates';
 import { getDoseStatistics, type DoseStatistics } from '../domain/statistics/doses';
-import {
-  readMealTrends,
-  readSymptomTrends,
-  readTrendTreatment,
-  readVitalTrends,
-} from '../services/queries/trends';
+import { readStatisticsTreatment } from '../services/queries/treatment';
+import { readMealTrends, readSymptomTrends, readVitalTrends } from '../services/queries/trends';
 import type { RecordReader } from '../services/storage/recordReader';
 import { useNow, useToday } from './useClock';
 import { useActiveProfile } from './useProfiles';
@@ -72,7 +68,7 @@ export function useMedicineTrends(range: DateRange): QueryState<DoseStatistics> 
     data: treatment,
     isError,
     refetch,
-  } = useTrendQuery('medicines', range, readTrendTreatment);
+  } = useTrendQuery('medicines', range, readStatisticsTreatment);
   const data = useMemo(
     () => treatment && getDoseStatistics(treatment, range, now),
     [treatment, range, now],

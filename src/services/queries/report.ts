@@ -1,13 +1,10 @@
-import { addDays, toInstantRange, type DateRange } from '../../domain/dates';
+import { toInstantRange, type DateRange } from '../../domain/dates';
 import type { Profile } from '../../domain/records';
 import { getPreviousRange } from '../../domain/reportOptions';
 import { toVitalInstantRange } from '../../domain/vitals';
 import type { ReportRecords } from '../../report/reportData';
 import type { RecordReader } from '../storage/recordReader';
-import { readTreatment } from './treatment';
-
-/** How far before the range the report looks for the previous infusion. */
-const INFUSION_LOOKBACK_DAYS = 45;
+import { readStatisticsTreatment } from './treatment';
 
 export async function readReportRecords(
   store: RecordReader,
@@ -26,7 +23,7 @@ export async function readReportRecords(
       ),
       store.readRange('diaryNote', profile.id, instants),
       store.readRange('vitalReading', profile.id, toVitalInstantRange(range)),
-      readTreatment(store, profile.id, { from: addDays(from, -INFUSION_LOOKBACK_DAYS), to }),
+      readStatisticsTreatment(store, profile.id, range),
       store.readRange('meal', profile.id, instants),
       store.readCollection('visit', profile.id),
     ]);

@@ -23,6 +23,13 @@ export async function readTreatment(
   return { ...medicines, logs };
 }
 
+/** Reaches the infusion before a range, from which the first interval is counted. */
+const INFUSION_LOOKBACK_DAYS = 45;
+
+/** Returns the input of `getDoseStatistics` for `range`. */
+export const readStatisticsTreatment = (store: RecordReader, profileId: string, range: DateRange) =>
+  readTreatment(store, profileId, { ...range, from: addDays(range.from, -INFUSION_LOOKBACK_DAYS) });
+
 /** Returns a profile's medicines and schedules without any log. */
 export async function readMedicines(store: RecordReader, profileId: string) {
   const [medications, schedules] = await Promise.all([

@@ -1,4 +1,4 @@
-import { addDays, toInstantRange, type DateRange } from '../../domain/dates';
+import { toInstantRange, type DateRange } from '../../domain/dates';
 import { getInfusionStatistics } from '../../domain/statistics/infusions';
 import { getMealStatistics } from '../../domain/statistics/meals';
 import { getSymptomStatistics } from '../../domain/statistics/symptoms';
@@ -7,9 +7,6 @@ import { listSymptoms } from '../../domain/symptoms/symptomTypes';
 import { toVitalInstantRange } from '../../domain/vitals';
 import type { RecordReader } from '../storage/recordReader';
 import { readTreatment } from './treatment';
-
-/** Reaches the infusion before the range, from which the first interval is counted. */
-const INFUSION_LOOKBACK_DAYS = 31;
 
 export async function readSymptomTrends(store: RecordReader, profileId: string, range: DateRange) {
   const [entries, symptomTypes, treatment] = await Promise.all([
@@ -34,7 +31,3 @@ export async function readVitalTrends(store: RecordReader, profileId: string, ra
 export async function readMealTrends(store: RecordReader, profileId: string, range: DateRange) {
   return getMealStatistics(await store.readRange('meal', profileId, toInstantRange(range)), range);
 }
-
-/** Returns the input of `getDoseStatistics`, whose result also depends on the current time. */
-export const readTrendTreatment = (store: RecordReader, profileId: string, range: DateRange) =>
-  readTreatment(store, profileId, { ...range, from: addDays(range.from, -INFUSION_LOOKBACK_DAYS) });
