@@ -1,3 +1,5 @@
+import { recordLimits } from '../types/recordLimits';
+
 /** One field's parsed `value`, or the message to show beside it. */
 export type FieldResult<Value> = { value: Value; error?: never } | { value?: never; error: string };
 
@@ -44,6 +46,11 @@ export function parseNumber(text: string, rule: NumberRule): FieldResult<number 
   return { value };
 }
 
+export function parseRequiredNumber(text: string, rule: NumberRule): FieldResult<number> {
+  const { value, error } = parseNumber(text, rule);
+  return value === undefined ? { error: error ?? `${rule.label}を入力してください` } : { value };
+}
+
 const countCharacters = (text: string) => [...text].length;
 
 // Control characters other than tab and line feed, and unpaired surrogates. PostgreSQL rejects some.
@@ -65,6 +72,13 @@ export function parseText(text: string, rule: TextRule): FieldResult<string> {
   }
   return { value };
 }
+
+export const parseNote = (text: string) =>
+  parseText(text, { label: 'メモ', maxLength: recordLimits.noteLength });
+
+/** Parses a short text, such as the name of a medicine, a food or a facility. */
+export const parseLabel = (text: string, rule: Omit<TextRule, 'maxLength'>) =>
+  parseText(text, { ...rule, maxLength: recordLimits.labelLength });
 
 export const parsePastTime = (time: Date, now: Date): FieldResult<string> =>
   time > now ? { error: '未来の日時は記録できません' } : { value: time.toISOString() };

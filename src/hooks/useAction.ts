@@ -3,6 +3,7 @@ import { showToast } from '../stores/toastStore';
 
 export const SAVE_FAILURE_MESSAGE =
   '保存できませんでした。端末の空き容量を確かめて、もう一度お試しください';
+export const DELETION_FAILURE_MESSAGE = '削除できませんでした。もう一度お試しください';
 
 /** Wraps `action` so that a second call is ignored while it runs, and a failure shows a toast. */
 export function useAction<Args extends unknown[]>(

@@ -9,7 +9,7 @@ import {
 import { findNearestDose, getMatchRange } from '../domain/doses/doseLogs';
 import type { DoseLog, Medication } from '../domain/records';
 import { readTreatment } from '../services/queries/treatment';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { useNow } from './useClock';
 import { useAnswerDoses, useRecordUnscheduledDose } from './useDoseActions';
 import { useForm } from './useForm';
@@ -27,7 +27,7 @@ export function useDoseLogForm(log: DoseLog) {
   const deletion = useAction(async () => {
     await saveChanges(clearLog(log), '記録を削除しました');
     form.complete();
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
   return { ...form, deleteRecord: deletion.run };
 }
 

@@ -5,7 +5,7 @@ import { parseMealInput, toMealInput } from '../domain/meals/mealInput';
 import type { Meal } from '../domain/records';
 import { prepareMealUndo, saveMeal } from '../services/meals/mealWriter';
 import { showToast } from '../stores/toastStore';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { useForm } from './useForm';
 import { useActiveProfile } from './useProfiles';
 import { useDefaultRecordTime } from './useRecordParams';
@@ -45,7 +45,7 @@ export function useMealForm(meal: Meal | undefined) {
     await runtime.recordStore.deleteRecords([deleted]);
     showToast('記録を削除しました', undo);
     form.complete();
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
 
   return { ...form, deleteRecord: meal && (() => deletion.run(meal)) };
 }

@@ -2,7 +2,7 @@ import { stopMedication } from '../domain/doses/scheduleChanges';
 import type { Medication } from '../domain/records';
 import { readMedicineRecords } from '../services/queries/treatment';
 import { requestConfirmation } from '../stores/confirmationStore';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { useEnableAlarms } from './useEnableAlarms';
 import { goBack } from './useLeaveGuard';
 import { useRuntime } from './useRuntime';
@@ -42,7 +42,7 @@ export function useMedicineActions(medication: Medication) {
     const deleted = [medication, ...(await readMedicineRecords(recordStore, medication))];
     await saveChanges({ saved: [], deleted }, `${medication.name}を削除しました`);
     goBack();
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
 
   return { setAlarm: alarmChange.run, stopMedicine: stop.run, deleteMedicine: deletion.run };
 }

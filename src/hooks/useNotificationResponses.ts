@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { addHonorific } from '../domain/profiles';
 import type { NotificationTarget } from '../domain/reminders/notificationPlan';
-import { SNOOZE_MINUTES } from '../domain/reminders/snooze';
+import { SNOOZE_MESSAGE } from '../domain/reminders/snooze';
 import type { NotificationResponse } from '../services/device/notificationScheduler';
 import { applyDoseAction, type DoseAction } from '../services/reminders/doseActions';
 import { showToast } from '../stores/toastStore';
@@ -15,7 +15,7 @@ const describeAction = (action: DoseAction, name: string) =>
   ({
     taken: `${name}のお薬を記録しました`,
     skipped: `${name}のお薬をスキップしました`,
-    snooze: `${SNOOZE_MINUTES}分後にもう一度お知らせします`,
+    snooze: SNOOZE_MESSAGE,
   })[action];
 
 /** Handles taps on notifications and their buttons, including the one that launched the app. */

@@ -7,7 +7,7 @@ import {
 import type { Profile } from '../domain/records';
 import { requestConfirmation } from '../stores/confirmationStore';
 import { showToast } from '../stores/toastStore';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { useForm } from './useForm';
 import { useUpdatePreferences } from './usePreferences';
 import { useRuntime } from './useRuntime';
@@ -48,5 +48,5 @@ export function useDeleteProfile(onDeleted: () => void) {
     await recordStore.deleteRecords([profile]);
     showToast('プロフィールを削除しました');
     onDeleted();
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
 }

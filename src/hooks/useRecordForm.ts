@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { FormResult } from '../domain/input';
 import type { Content, Draft, EntityType, RecordLocator, RecordOf } from '../domain/records';
 import { showToast } from '../stores/toastStore';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { useForm } from './useForm';
 import { useActiveProfile } from './useProfiles';
 import { useRuntime } from './useRuntime';
@@ -40,7 +40,7 @@ export function useRecordForm<Type extends EntityType, Values extends object>(
     await recordStore.deleteRecords([deleted]);
     showToast('記録を削除しました', () => recordStore.saveRecords([deleted as Draft]));
     form.complete();
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
 
   return { ...form, deleteRecord: record && (() => deletion.run(record)) };
 }

@@ -9,7 +9,7 @@ import {
 } from '../services/reports/reportFiles';
 import { useReportStore } from '../stores/reportStore';
 import { showToast } from '../stores/toastStore';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { useActiveProfile } from './useProfiles';
 import { useRuntime } from './useRuntime';
 import { useStoreQuery, useStoreSnapshot } from './useStoreQuery';
@@ -72,7 +72,7 @@ export function usePastReportActions(report: Report) {
   const deletion = useAction(async () => {
     await runtime.recordStore.deleteRecords([report]);
     showToast('レポートを削除しました', () => runtime.recordStore.saveRecords([report]));
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
   return { opening, deletion };
 }
 

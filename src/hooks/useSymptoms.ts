@@ -1,4 +1,5 @@
 import { getRangeEndingOn, toInstantRange } from '../domain/dates';
+import { combineFields } from '../domain/input';
 import type { SymptomType } from '../domain/records';
 import {
   listSymptoms,
@@ -13,7 +14,6 @@ import { useForm } from './useForm';
 import { useActiveProfile } from './useProfiles';
 import { useRuntime } from './useRuntime';
 import { useStoreQuery } from './useStoreQuery';
-import { combineFields } from '../domain/input';
 
 const RECENT_DAY_COUNT = 30;
 

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
-import { parseDoseNote } from '../domain/doses/doseInput';
 import { getDefaultTakenTime, type DoseAnswer } from '../domain/doses/doseLogs';
 import { isAnswered, type Dose } from '../domain/doses/doses';
-import { parsePastTime } from '../domain/input';
-import { SNOOZE_MINUTES } from '../domain/reminders/snooze';
+import { parseNote, parsePastTime } from '../domain/input';
+import { SNOOZE_MESSAGE } from '../domain/reminders/snooze';
 import { snoozeDoses } from '../services/reminders/snoozes';
 import { showToast } from '../stores/toastStore';
 import { useAction } from './useAction';
@@ -23,7 +22,7 @@ export function useTakeDialog(doses: Dose[]) {
   const [noteText, setNoteText] = useState('');
   const [isComplete, setIsComplete] = useState(false);
   const openDoses = doses.filter((dose) => !isAnswered(dose));
-  const note = parseDoseNote(noteText);
+  const note = parseNote(noteText);
   const timeError = pickedTime && parsePastTime(pickedTime, runtime.clock.now()).error;
 
   useLeaveGuard(noteText !== '' && !isComplete);
@@ -40,7 +39,7 @@ export function useTakeDialog(doses: Dose[]) {
   const snoozing = useAction(async () => {
     const doseIds = openDoses.map((dose) => dose.id);
     await snoozeDoses(runtime, profileId, doseIds);
-    showToast(`${SNOOZE_MINUTES}分後にもう一度お知らせします`);
+    showToast(SNOOZE_MESSAGE);
     setIsComplete(true);
   });
 

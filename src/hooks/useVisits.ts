@@ -1,7 +1,7 @@
 import type { Visit } from '../domain/records';
 import { isCalendarEnabled } from '../services/calendar/calendarSync';
 import { showToast } from '../stores/toastStore';
-import { useAction } from './useAction';
+import { DELETION_FAILURE_MESSAGE, useAction } from './useAction';
 import { goBack } from './useLeaveGuard';
 import { useActiveProfile } from './useProfiles';
 import { useRuntime } from './useRuntime';
@@ -35,7 +35,7 @@ export function useVisitActions(visit: Visit) {
     await recordStore.deleteRecords([visit]);
     showToast('通院を削除しました', restoreVisit);
     goBack();
-  }, '削除できませんでした。もう一度お試しください');
+  }, DELETION_FAILURE_MESSAGE);
 
   return { cancelVisit: cancellation.run, replanVisit: replanning.run, deleteVisit: deletion.run };
 }

@@ -1,8 +1,7 @@
-import { recordLimits } from '../../types/recordLimits';
 import {
   combineFields,
+  parseNote,
   parsePastTime,
-  parseText,
   type FieldResult,
   type FormResult,
 } from '../input';
@@ -18,9 +17,6 @@ export interface DoseInput {
   note: string;
 }
 
-export const parseDoseNote = (text: string) =>
-  parseText(text, { label: 'メモ', maxLength: recordLimits.noteLength });
-
 function parseTakenTime(takenAt: Date, now: Date): FieldResult<Date> {
   const { error } = parsePastTime(takenAt, now);
   return error === undefined ? { value: takenAt } : { error };
@@ -35,7 +31,7 @@ export function parseDoseInput(input: DoseInput, now: Date): FormResult<DoseAnsw
     status: { value: input.status },
     takenAt: isTaken ? parseTakenTime(input.takenAt, now) : absent,
     dosePerTake: isTaken ? parseAmount(input.dosePerTake, '量') : absent,
-    note: parseDoseNote(input.note),
+    note: parseNote(input.note),
   });
 }
 
@@ -61,7 +57,7 @@ export function parseNewDoseInput(
     isExtra: { value: input.isExtra },
     takenAt: parseTakenTime(input.takenAt, now),
     dosePerTake: input.dosePerTake === undefined ? absent : parseAmount(input.dosePerTake, '量'),
-    note: parseDoseNote(input.note),
+    note: parseNote(input.note),
   });
 }
 

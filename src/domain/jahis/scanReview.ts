@@ -10,6 +10,7 @@ import {
   type MedicationDetails,
   type Route,
 } from '../medicines/medication';
+import type { ParsedMedicine } from '../medicines/medicineInput';
 import {
   createRegimenInput,
   parseRegimenInput,
@@ -32,11 +33,6 @@ export interface ReviewItem {
   /** False while `regimen.frequency` is a placeholder, because the code does not state the days. */
   hasFrequency: boolean;
   regimen: RegimenInput;
-}
-
-interface ConfirmedMedicine {
-  details: MedicationDetails;
-  regimen: Regimen;
 }
 
 interface ReviewContext {
@@ -130,12 +126,13 @@ export function createReviewItems(
   return drugs.map((drug) => {
     const details = createDetails(drug, context);
     const dosage = interpretDosage(drug);
-    const namesakes = drugs.filter(({ name }) => toSearchKey(name) === toSearchKey(drug.name));
+    const sameNameDrugs = drugs.filter(({ name }) => toSearchKey(name) === toSearchKey(drug.name));
 
     let duplicate: Duplicate | undefined;
     if (findActiveDuplicate(context.medications, details)) duplicate = 'active';
-    else if (namesakes[0]?.dispensedOn !== drug.dispensedOn) duplicate = 'newer';
-    else if (namesakes[1] && namesakes[1].dispensedOn === drug.dispensedOn) duplicate = 'sameDate';
+    else if (sameNameDrugs[0]?.dispensedOn !== drug.dispensedOn) duplicate = 'newer';
+    else if (sameNameDrugs[1] && sameNameDrugs[1].dispensedOn === drug.dispensedOn)
+      duplicate = 'sameDate';
 
     const isNewest = !drug.isOtc && drug.dispensedOn === drugs[0]?.dispensedOn;
     return {
@@ -143,7 +140,7 @@ export function createReviewItems(
       details,
       duplicate,
       isSelected:
-        isNewest && isMedicine(drug) && isSelectable({ duplicate }) && drug === namesakes[0],
+        isNewest && isMedicine(drug) && isSelectable({ duplicate }) && drug === sameNameDrugs[0],
       hasFrequency: dosage.frequency.kind !== 'unknown',
       regimen: proposeRegimen(dosage, details.route, context.today),
     };
@@ -156,8 +153,8 @@ export const parseReviewItem = (item: ReviewItem): FormResult<Regimen> =>
     : { errors: { frequency: '使う日を選んでください' } };
 
 /** Returns the selected medicines, or one message per incomplete item, keyed by its index. */
-export function parseReviewItems(items: readonly ReviewItem[]): FormResult<ConfirmedMedicine[]> {
-  const medicines: ConfirmedMedicine[] = [];
+export function parseReviewItems(items: readonly ReviewItem[]): FormResult<ParsedMedicine[]> {
+  const medicines: ParsedMedicine[] = [];
   const errors: FieldErrors = {};
   items.forEach((item, index) => {
     if (!item.isSelected) return;

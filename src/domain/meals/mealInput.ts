@@ -1,8 +1,8 @@
 import { recordLimits } from '../../types/recordLimits';
 import {
   combineFields,
+  parseNote,
   parsePastTime,
-  parseText,
   type FieldResult,
   type FormResult,
 } from '../input';
@@ -18,7 +18,7 @@ export interface NewPhoto {
 export interface MealInput {
   at: Date;
   slot: MealSlot;
-  /** The key of the meal's saved photo, or the photo that takes its place. */
+  /** The key of the meal's saved photo, or the photo that replaces it. */
   photo: string | NewPhoto | undefined;
   items: MealItem[];
   note: string;
@@ -55,6 +55,6 @@ export function parseMealInput(input: MealInput, now: Date): FormResult<ParsedMe
     photoRemoteKey: { value: typeof photo === 'string' ? photo : undefined },
     photoBytes: { value: typeof photo === 'object' ? photo.bytes : undefined },
     items: parseItems(input),
-    note: parseText(input.note, { label: 'メモ', maxLength: recordLimits.noteLength }),
+    note: parseNote(input.note),
   });
 }

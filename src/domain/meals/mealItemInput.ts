@@ -1,5 +1,11 @@
 import { recordLimits } from '../../types/recordLimits';
-import { combineFields, parseNumber, parseText, type FieldResult, type FormResult } from '../input';
+import {
+  combineFields,
+  parseLabel,
+  parseNumber,
+  parseRequiredNumber,
+  type FormResult,
+} from '../input';
 import type { MealItem } from './meal';
 import { mapNutrients, nutrientLabels, nutrients, nutrientUnits, type Nutrient } from './nutrients';
 
@@ -14,15 +20,13 @@ export const toMealItemInput = (item: MealItem): MealItemInput => ({
   ...mapNutrients((nutrient) => item[nutrient]?.toString() ?? ''),
 });
 
-function parseMultiplier(text: string): FieldResult<number> {
-  const { value, error } = parseNumber(text, {
+const parseMultiplier = (text: string) =>
+  parseRequiredNumber(text, {
     label: '量',
     unit: '倍',
     decimalCount: DECIMAL_COUNT,
     ...recordLimits.multiplier,
   });
-  return value === undefined ? { error: error ?? '量を入力してください' } : { value };
-}
 
 const parseNutrient = (nutrient: Nutrient, text: string) =>
   parseNumber(text, {
@@ -35,11 +39,7 @@ const parseNutrient = (nutrient: Nutrient, text: string) =>
 /** The result keeps the `foodItemId` of `original` only while its label and nutrients are unchanged. */
 export function parseMealItemInput(input: MealItemInput, original: MealItem): FormResult<MealItem> {
   const result = combineFields({
-    label: parseText(input.label, {
-      label: '名前',
-      maxLength: recordLimits.labelLength,
-      isRequired: true,
-    }),
+    label: parseLabel(input.label, { label: '名前', isRequired: true }),
     multiplier: parseMultiplier(input.multiplier),
     ...mapNutrients((nutrient) => parseNutrient(nutrient, input[nutrient])),
   });

@@ -1,4 +1,3 @@
-import { recordLimits } from '../../types/recordLimits';
 import { formatRelativeDay } from '../dateFormat';
 import { addDays, toLocalDate, toTimeOfDay, type LocalDate } from '../dates';
 import {
@@ -10,7 +9,7 @@ import {
   type RecordChanges,
 } from '../doses/scheduleChanges';
 import { findVersionAt, getNextDoseDate, listVersions } from '../doses/schedules';
-import { combineFields, parseText, type FieldResult, type FormResult } from '../input';
+import { combineFields, parseLabel, type FieldResult, type FormResult } from '../input';
 import type { DoseSchedule, Medication } from '../records';
 import {
   findActiveDuplicate,
@@ -80,9 +79,6 @@ export function toMedicineInput(
   return { ...input, startDate, dispensedOn, regimen: regimenInput };
 }
 
-const parseLabel = (text: string, label: string, isRequired = false) =>
-  parseText(text, { label, isRequired, maxLength: recordLimits.labelLength });
-
 const parseFirstDate = (
   { frequency, firstDate }: RegimenInput,
   startDate: LocalDate,
@@ -100,10 +96,10 @@ export function parseMedicineInput(
   const texts = combineFields({
     name: duplicate
       ? { error: `「${duplicate.name}」はすでに使用中のお薬にあります` }
-      : parseLabel(input.name, 'お薬の名前', true),
+      : parseLabel(input.name, { label: 'お薬の名前', isRequired: true }),
     firstDate: parseFirstDate(regimenInput, input.startDate),
-    strength: parseLabel(input.strength, '規格'),
-    prescriber: parseLabel(input.prescriber, '処方した医療機関'),
+    strength: parseLabel(input.strength, { label: '規格' }),
+    prescriber: parseLabel(input.prescriber, { label: '処方した医療機関' }),
   });
   const regimen = parseRegimenInput(regimenInput);
   if (texts.errors || regimen.errors) return { errors: { ...texts.errors, ...regimen.errors } };

@@ -9,7 +9,13 @@ import {
   toWeekdayMask,
   type DosePattern,
 } from '../doses/schedules';
-import { combineFields, parseNumber, parseText, type FieldResult, type FormResult } from '../input';
+import {
+  combineFields,
+  parseRequiredNumber,
+  parseText,
+  type FieldResult,
+  type FormResult,
+} from '../input';
 import type { Medication } from '../records';
 import { formatTimeOfDay } from './regimenText';
 
@@ -106,25 +112,16 @@ export const removeDoseTime = (input: RegimenInput, index: number): RegimenInput
   times: input.times.filter((_, other) => other !== index),
 });
 
-function requireNumber(result: FieldResult<number | undefined>, label: string) {
-  if (result.error !== undefined) return { error: result.error };
-  return result.value === undefined
-    ? { error: `${label}を入力してください` }
-    : { value: result.value };
-}
+export const parseAmount = (text: string, label = '1回の量') =>
+  parseRequiredNumber(text, { label, decimalCount: 3, ...recordLimits.dosePerTake });
 
-export function parseAmount(text: string, label = '1回の量'): FieldResult<number> {
-  const rule = { label, decimalCount: 3, ...recordLimits.dosePerTake };
-  return requireNumber(parseNumber(text, rule), label);
-}
-
-function parseInterval(text: string): FieldResult<number> {
-  const rule = { label: '間隔', unit: '日', ...recordLimits.intervalDays };
-  return requireNumber(parseNumber(text, rule), rule.label);
-}
+const parseInterval = (text: string) =>
+  parseRequiredNumber(text, { label: '間隔', unit: '日', ...recordLimits.intervalDays });
 
 /** The amounts are `undefined` unless each time has its own. */
-function parseTimes(input: RegimenInput) {
+function parseTimes(
+  input: RegimenInput,
+): FieldResult<{ timeOfDay: string; dosePerTake?: number }[]> {
   if (input.frequency === 'asNeeded') return { value: [] };
   if (input.times.length === 0) return { error: '時刻を追加してください' };
   if (new Set(input.times.map((time) => time.timeOfDay)).size < input.times.length) {
@@ -156,7 +153,7 @@ export function parseRegimenInput(input: RegimenInput): FormResult<Regimen> {
       maxLength: recordLimits.unitLength,
       isRequired: true,
     }),
-    times: parseTimes(input) as FieldResult<{ timeOfDay: string; dosePerTake?: number }[]>,
+    times: parseTimes(input),
     weekdays: frequency === 'weekdays' ? parseWeekdays(input.weekdays) : absent,
     intervalDays: frequency === 'interval' ? parseInterval(input.intervalDays) : absent,
   });

@@ -1,6 +1,7 @@
 export const SNOOZE_MINUTES = 10;
+export const SNOOZE_MESSAGE = `${SNOOZE_MINUTES}分後にもう一度お知らせします`;
 
-/** A request to ring again for doses of one profile. It belongs to one device. */
+/** A request to notify again for doses of one profile. It belongs to one device. */
 export interface Snooze {
   profileId: string;
   doseIds: string[];

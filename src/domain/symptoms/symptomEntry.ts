@@ -1,9 +1,9 @@
 import { recordLimits } from '../../types/recordLimits';
 import {
   combineFields,
+  parseNote,
   parseNumber,
   parsePastTime,
-  parseText,
   type FieldResult,
   type FormResult,
 } from '../input';
@@ -78,7 +78,7 @@ export function parseSymptomEntryInput(
     items: parseItems(input),
     symptomFree: { value: input.symptomFree && input.items.length === 0 ? true : undefined },
     mood: { value: input.mood },
-    note: parseText(input.note, { label: 'メモ', maxLength: recordLimits.noteLength }),
+    note: parseNote(input.note),
     triggers: { value: hasCrisis && input.triggers.length > 0 ? input.triggers : undefined },
     durationMinutes: parseNumber(hasCrisis ? input.durationMinutes : '', {
       label: '続いた時間',

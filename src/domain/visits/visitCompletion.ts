@@ -2,10 +2,15 @@ import { addDays, getDaysBetween, toInstant, toLocalDate, toTimeOfDay } from '..
 import { findNearestDose, recordDose } from '../doses/doseLogs';
 import type { Treatment } from '../doses/doses';
 import { listIntakes } from '../doses/intakes';
-import { combineFields, parsePastTime, type FieldResult, type FormResult } from '../input';
+import {
+  combineFields,
+  parseNote,
+  parsePastTime,
+  type FieldResult,
+  type FormResult,
+} from '../input';
 import { isActive } from '../medicines/medication';
 import type { Draft, Visit } from '../records';
-import { parseVisitNotes } from './visitInput';
 
 const INFUSION_INTERVAL_DAY_COUNT = 14;
 const DEFAULT_INTERVAL_DAY_COUNT = 28;
@@ -55,7 +60,7 @@ function parseNextStart(input: CompletionInput): FieldResult<string | undefined>
 export const parseCompletionInput = (input: CompletionInput, now: Date): FormResult<Completion> =>
   combineFields({
     startAt: parsePastTime(input.startAt, now),
-    notes: parseVisitNotes(input.notes),
+    notes: parseNote(input.notes),
     nextStartAt: parseNextStart(input),
     excludedMedicationIds: { value: input.excludedMedicationIds },
   });

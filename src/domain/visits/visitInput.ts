@@ -1,9 +1,9 @@
-import { recordLimits } from '../../types/recordLimits';
 import { addDays, toInstant, toLocalDate, type LocalDate } from '../dates';
 import {
   combineFields,
+  parseLabel,
+  parseNote,
   parsePastTime,
-  parseText,
   type FieldResult,
   type FormResult,
 } from '../input';
@@ -62,9 +62,6 @@ export const toVisitInput = (visit: Visit, isCalendarEnabled: boolean): VisitInp
   isCalendarEnabled,
 });
 
-export const parseVisitNotes = (notes: string) =>
-  parseText(notes, { label: 'メモ', maxLength: recordLimits.noteLength });
-
 const parseFutureTime = (time: Date, now: Date): FieldResult<string> =>
   time > now ? { value: time.toISOString() } : { error: 'これからの日時を選んでください' };
 
@@ -83,15 +80,14 @@ export function parseVisitInput(
   now: Date,
   storedStartAt?: string,
 ): FormResult<ParsedVisit> {
-  const maxLength = recordLimits.labelLength;
   return combineFields({
     status: { value: input.status },
     startAt: parseStart(input, now, storedStartAt),
     visitType: { value: input.visitType },
-    facility: parseText(input.facility, { label: '医療機関', maxLength, isRequired: true }),
-    department: parseText(input.department, { label: '診療科', maxLength }),
-    purpose: parseText(input.purpose, { label: '目的', maxLength }),
-    notes: parseVisitNotes(input.notes),
+    facility: parseLabel(input.facility, { label: '医療機関', isRequired: true }),
+    department: parseLabel(input.department, { label: '診療科' }),
+    purpose: parseLabel(input.purpose, { label: '目的' }),
+    notes: parseNote(input.notes),
     reminderMinutesBefore: { value: input.reminderMinutesBefore },
     isCalendarEnabled: { value: input.isCalendarEnabled },
   });

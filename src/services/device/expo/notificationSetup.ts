@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { SNOOZE_MINUTES } from '../../../domain/reminders/snooze';
 import type { NotificationAction } from '../notificationScheduler';
 
 export const DOSE_CATEGORY_ID = 'dose';
@@ -9,7 +10,7 @@ export const GENERAL_CHANNEL_ID = 'general';
 export const doseActions = [
   { identifier: 'taken', buttonTitle: '飲んだ・使った' },
   { identifier: 'skipped', buttonTitle: 'スキップ' },
-  { identifier: 'snooze', buttonTitle: '10分後' },
+  { identifier: 'snooze', buttonTitle: `${SNOOZE_MINUTES}分後` },
 ] as const satisfies { identifier: NotificationAction; buttonTitle: string }[];
 
 const channels = [
