@@ -11,11 +11,11 @@ export function useMealPhoto(onPhoto: (photo: NewPhoto) => void) {
   const { photoPicker } = useRuntime();
   const permission = usePermission('camera');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasDenied, setWasDenied] = useState(false);
 
   const opening = useAction(async () => {
     const isGranted = await permission.request();
-    setWasRefused(!isGranted);
+    setWasDenied(!isGranted);
     setIsCameraOpen(isGranted);
   }, 'カメラを起動できませんでした');
 
@@ -31,7 +31,7 @@ export function useMealPhoto(onPhoto: (photo: NewPhoto) => void) {
 
   return {
     isCameraOpen,
-    isCameraDenied: wasRefused && permission.status !== 'granted',
+    isCameraDenied: wasDenied && permission.status !== 'granted',
     openCamera: opening.run,
     closeCamera: () => setIsCameraOpen(false),
     capture,

@@ -57,7 +57,7 @@ function useDeviceTask(task: DeviceTask) {
   );
 }
 
-/** Keeps the phone's notifications and calendar events in line with the store. */
+/** Reconciles the phone's notifications and calendar events with the store. */
 export function useReminderSync() {
   useDeviceTask(notificationTask);
   useDeviceTask(calendarTask);

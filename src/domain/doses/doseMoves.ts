@@ -40,7 +40,7 @@ export function moveSeries(
   const regimen = listVersions(schedules, medication.id).at(-1);
   if (!regimen?.intervalDays) throw new Error(`Medication ${medication.id} has no intervalDays`);
 
-  // An occurrence that is answered or has fallen due outlives its version, so the series follows it.
+  // A new version does not remove an answered or past occurrence, so the series starts after it.
   const isKept = isAnswered(dose) || dose.scheduledAt <= context.now.toISOString();
   const anchorDate = isKept ? addDays(date, regimen.intervalDays) : date;
   const changes = startVersion(schedules, medication, { ...regimen, anchorDate }, context);

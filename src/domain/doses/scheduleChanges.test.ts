@@ -122,11 +122,11 @@ describe('moveSeries', () => {
     fixture.addMedicine('7/1 09:00', infusionOptions);
   });
 
-  test('an upcoming infusion takes the later ones with it', () => {
+  test('moving an upcoming infusion shifts the later ones', () => {
     expect(moveInfusions('7/2 09:00', '7/7', '7/5')).toEqual(['7/5 10:00', '7/19 10:00']);
   });
 
-  test('a missed infusion moves without staying behind as missed', () => {
+  test('a moved infusion is no longer missed on its original date', () => {
     expect(moveInfusions('7/8 09:00', '7/7', '7/9')).toEqual(['7/9 10:00', '7/23 10:00']);
   });
 

@@ -38,7 +38,7 @@ test('equal names on one date are flagged and only the first is selected', () =>
   ]);
 });
 
-test('an older dispensing of the same drug yields to the newer one', () => {
+test('an older dispensing of the same drug is a duplicate of the newer one', () => {
   expect(listFlags([{ dispensedOn: '2026-12-01' }, {}])).toEqual([
     [true, undefined],
     [false, 'newer'],

@@ -43,7 +43,7 @@ describe('dose alarms', () => {
     expect(await planFor(createAlarmMedicine({ alarmOn: false }))).toEqual([]);
   });
 
-  test('a time that has passed today first rings tomorrow', async () => {
+  test('a time that has passed today first fires tomorrow', async () => {
     const [first] = await listFireTimes(createAlarmMedicine({ timesOfDay: ['08:00'] }));
     expect(first).toBe(toInstantInJapan('2027-01-11 08:00'));
   });
@@ -64,7 +64,7 @@ describe('dose alarms', () => {
     ]);
   });
 
-  test('every fortnightly infusion has an alarm, and nothing rings earlier', async () => {
+  test('every fortnightly infusion has an alarm, and nothing fires earlier', async () => {
     expect((await listFireTimes(infusion)).slice(0, 3)).toEqual(
       ['2027-01-16 12:00', '2027-01-30 12:00', '2027-02-13 12:00'].map(toInstantInJapan),
     );
@@ -73,7 +73,7 @@ describe('dose alarms', () => {
   test.each([
     [90, '2027-04-09 12:00'],
     [365, '2028-01-09 12:00'],
-  ])('a dose every %i days that was due yesterday rings on %s', async (intervalDays, time) => {
+  ])('a dose every %i days that was due yesterday fires on %s', async (intervalDays, time) => {
     const [first] = await listFireTimes(
       createAlarmMedicine({ intervalDays, anchorDate: '2027-01-09' }),
     );
@@ -89,7 +89,7 @@ describe('dose alarms', () => {
     );
   });
 
-  test('a moved dose rings at its new time only', async () => {
+  test('a moved dose fires at its new time only', async () => {
     const logs = await createFirstInfusionLogs((dose) =>
       moveDose(dose, new Date('2027-01-18T15:00')),
     );
@@ -143,7 +143,7 @@ describe('the cap', () => {
     expect(plan.filter(({ target }) => target.kind === 'visit')).toHaveLength(60);
   });
 
-  test('visit reminders take their turn among the 60', async () => {
+  test('visit reminders count toward the 60', async () => {
     const plan = await planFor([...createAlarmMedicine(), createVisit()]);
     expect([plan.length, plan[8]?.id]).toEqual([60, 'visit/visit-1']);
   });

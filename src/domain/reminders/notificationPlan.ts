@@ -99,7 +99,7 @@ const planVisitReminders = ({ profile, visits }: ProfileAgenda, now: Date): Plan
 
 /**
  * Returns the notifications of all profiles, soonest first. When more exist than the cap allows,
- * the last one asks the user to open the app, at the time of the first one that was left out.
+ * the last one asks the user to open the app, at the time of the first one that was omitted.
  */
 export function planNotifications(
   agendas: readonly ProfileAgenda[],

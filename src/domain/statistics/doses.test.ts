@@ -55,7 +55,7 @@ test('an as-needed painkiller twice in one day is 2 doses on 1 day, and is never
   });
 });
 
-test('a medicine that stopped before the range is left out', () => {
+test('a medicine that stopped before the range is omitted', () => {
   fixture.stopMedicine('7/2 12:00', fixture.addMedicine('7/1 06:00'));
   expect(getStatistics('7/20 12:00', '7/10', '7/20').medicines).toEqual([]);
 });

@@ -9,7 +9,7 @@ const profileId = sampleParent.id;
 const target = { profileId, doseIds: ['a:2027-01-10:12:00', 'b:2027-01-10:12:00'] };
 const firstDoseTarget = { profileId, doseIds: target.doseIds.slice(0, 1) };
 
-/** Two medicines whose shared alarm rang one minute ago. */
+/** Two medicines whose shared alarm fired one minute ago. */
 async function createRuntime() {
   const records = ['a', 'b'].flatMap((id) => createAlarmMedicine({ id }));
   const runtime = await createReminderRuntime(records);
@@ -74,7 +74,7 @@ test('the dose of a deleted medicine is ignored', async () => {
   expect(await applyDoseAction(runtime, firstDoseTarget, 'taken')).toEqual([]);
 });
 
-test('a snooze rings again after 10 minutes', async () => {
+test('a snooze fires after 10 minutes', async () => {
   const runtime = await createRuntime();
   await applyDoseAction(runtime, target, 'snooze');
   expect(await listSnoozes(runtime)).toMatchObject([

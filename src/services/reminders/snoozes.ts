@@ -2,7 +2,7 @@ import { addSnooze } from '../../domain/reminders/snooze';
 import { readSnoozes, SNOOZES_VALUE_NAME } from '../queries/agendas';
 import { syncNotifications, type ReminderRuntime } from './notificationSync';
 
-/** Rings again for `doseIds` after `SNOOZE_MINUTES`, on this device only. */
+/** Notifies again for `doseIds` after `SNOOZE_MINUTES`, on this device only. */
 export async function snoozeDoses(runtime: ReminderRuntime, profileId: string, doseIds: string[]) {
   const { recordStore, clock } = runtime;
   const snoozes = addSnooze(await readSnoozes(recordStore), { profileId, doseIds }, clock.now());
