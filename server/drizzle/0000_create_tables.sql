@@ -24,7 +24,7 @@ CREATE TABLE "records" (
 	"deleted" boolean NOT NULL,
 	"cursor" bigint NOT NULL,
 	"body_size" integer NOT NULL,
-	"body" jsonb NOT NULL,
+	"body" json NOT NULL,
 	CONSTRAINT "records_account_id_entity_type_id_pk" PRIMARY KEY("account_id","entity_type","id")
 );
 --> statement-breakpoint

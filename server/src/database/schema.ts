@@ -5,7 +5,7 @@ import {
   customType,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -53,7 +53,8 @@ export const records = pgTable(
     cursor: bigint('cursor', { mode: 'number' }).notNull(),
     /** Uncompressed size of `body` in bytes, which bounds the size of a pull page. */
     bodySize: integer('body_size').notNull(),
-    body: jsonb('body').$type<SyncRecord>().notNull(),
+    /** `json` is stored as text, which a pull copies. `jsonb` would be serialized for each row. */
+    body: json('body').$type<SyncRecord>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.entityType, table.id] }),

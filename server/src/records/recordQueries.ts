@@ -34,7 +34,7 @@ export async function readDeletedProfileIds(transaction: Transaction, accountId:
 }
 
 /**
- * Stores `versions` under the cursors that follow `previousCursor`. The batch is one JSON
+ * Stores `versions` under the cursors that follow `previousCursor`. Each column is one array
  * parameter, which PostgreSQL parses faster than a multi-row `values` list.
  */
 export async function upsertRecords(
@@ -43,14 +43,20 @@ export async function upsertRecords(
   versions: SyncRecord[],
   previousCursor: number,
 ) {
+  const toColumn = (getValue: (record: SyncRecord) => unknown) => sql.param(versions.map(getValue));
   await transaction.execute(sql`
     insert into ${records}
       (account_id, entity_type, id, profile_id, photo_key, deleted, cursor, body_size, body)
-    select ${accountId}, body->>'entityType', body->>'id', body->>'profileId',
-      body->>'photoRemoteKey', (body->'deleted')::boolean, ${previousCursor}::bigint + ordinal,
-      pg_column_size(body), body
-    from jsonb_array_elements(${JSON.stringify(versions)}::jsonb)
-      with ordinality as batch (body, ordinal)
+    select ${accountId}, entity_type, id, profile_id, photo_key, deleted,
+      ${previousCursor}::bigint + ordinal, octet_length(body::text), body
+    from rows from (
+      unnest(${toColumn((record) => record.entityType)}::text[]),
+      unnest(${toColumn((record) => record.id)}::text[]),
+      unnest(${toColumn((record) => ('profileId' in record ? record.profileId : null))}::text[]),
+      unnest(${toColumn((record) => ('photoRemoteKey' in record ? record.photoRemoteKey : null))}::text[]),
+      unnest(${toColumn((record) => record.deleted)}::boolean[]),
+      json_array_elements(${JSON.stringify(versions)}::json)
+    ) with ordinality as batch (entity_type, id, profile_id, photo_key, deleted, body, ordinal)
     on conflict (account_id, entity_type, id) do update set
       photo_key = excluded.photo_key, deleted = excluded.deleted, cursor = excluded.cursor,
       body_size = excluded.body_size, body = excluded.body`);
