@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
-import type { TimeSeriesType } from '../domain/records';
+import type { PagedType } from '../services/storage/recordReader';
 import type { RecordStore } from '../services/storage/recordStore';
 import { useRuntime } from './useRuntime';
 
@@ -32,7 +32,7 @@ export function useStoreSnapshot<Data>(
 }
 
 /** Reads a profile's records newest first. `fetchNextPage` appends older ones to `data`. */
-export function useRecordPages<Type extends TimeSeriesType>(entityType: Type, profileId: string) {
+export function useRecordPages<Type extends PagedType>(entityType: Type, profileId: string) {
   const { recordStore } = useRuntime();
   return useInfiniteQuery({
     queryKey: [KEY_PREFIX, 'pages', entityType, profileId],

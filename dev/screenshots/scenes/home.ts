@@ -1,3 +1,5 @@
+import { toLocalDate } from '../../../src/domain/dates';
+import { getRecordTimes } from '../../../src/domain/records';
 import { createSampleFamily, sampleParent } from '../../sampleData/sampleFamily';
 import { pressButton, SCENE_TIME, type Scene } from '../scene';
 
@@ -5,6 +7,17 @@ const family = createSampleFamily(SCENE_TIME);
 
 export const scenes: Scene[] = [
   { name: 'home', records: family },
+  {
+    name: 'home-morning',
+    records: family.filter((record) =>
+      getRecordTimes(record).every((time) => toLocalDate(time) < '2027-01-10'),
+    ),
+  },
+  {
+    name: 'home-crash',
+    records: [sampleParent],
+    prepare: (fakes) => fakes.keyValueStorage.values.set('metadata', '{'),
+  },
   { name: 'home-empty', records: [sampleParent] },
   { name: 'home-calendar', records: family, act: (page) => pressButton(page, /カレンダーを開く/) },
   {

@@ -10,7 +10,7 @@ export function CrashScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
         icon="alert-circle-outline"
         tone="error"
         title="画面を表示できませんでした"
-        message="保存した記録はそのまま残っています。もう一度開いてください。"
+        message={'保存した記録は消していません。\nもう一度開いてください。'}
       >
         <Button label="もう一度開く" onPress={retry} />
       </EmptyState>

@@ -4,7 +4,9 @@ import { isRatedEntry } from '../../domain/symptoms/symptomEntry';
 import { useToday } from '../../hooks/useClock';
 import { useStripRange, useTimeline } from '../../hooks/useTimeline';
 import { HomeDoseCard } from '../medicines/HomeDoseCard';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Section } from '../ui/Section';
@@ -29,6 +31,9 @@ export function HomeDay({ date, onSelectDate }: HomeDayProps) {
         const isRated = items.some(
           ({ record }) => record.entityType === 'symptomEntry' && isRatedEntry(record),
         );
+        const emptyTitle = `${dayName}の記録はまだありません`;
+        // Each morning starts empty, and the illustration would push the first dose out of view.
+        const hasIllustration = items.length === 0 && timeline.medicationsById.size === 0;
         return (
           <>
             {date !== today && (
@@ -40,9 +45,9 @@ export function HomeDay({ date, onSelectDate }: HomeDayProps) {
                 onPress={() => onSelectDate(today)}
               />
             )}
-            {items.length === 0 ? (
+            {hasIllustration ? (
               <EmptyState
-                title={`${dayName}の記録はまだありません`}
+                title={emptyTitle}
                 message={'少しずつ残しておくと、\n診察のときに伝えやすくなります'}
               >
                 <QuickAdd date={date} />
@@ -53,9 +58,15 @@ export function HomeDay({ date, onSelectDate }: HomeDayProps) {
             {!isRated && <SymptomFreePrompt date={date} dayName={dayName} />}
             <HomeDoseCard date={date} />
             {date === today && <NextVisitCard />}
-            {items.length > 0 && (
+            {!hasIllustration && (
               <Section title={`${dayName}の記録`}>
-                <TimelineList items={items} timeline={timeline} />
+                {items.length > 0 ? (
+                  <TimelineList items={items} timeline={timeline} />
+                ) : (
+                  <Card>
+                    <AppText isMuted>{emptyTitle}</AppText>
+                  </Card>
+                )}
               </Section>
             )}
           </>

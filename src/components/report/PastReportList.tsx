@@ -30,7 +30,7 @@ export function PastReportList({ reports }: { reports: Report[] }) {
       <EmptyState
         icon="file-chart-outline"
         title="作ったレポートはまだありません"
-        message="PDFを作ると、ここからもう一度開いたり共有したりできます。"
+        message={'PDFを作ると、ここから\nもう一度開いたり共有したりできます。'}
       >
         <Button label="レポートを作る" variant="outline" onPress={goBack} />
       </EmptyState>

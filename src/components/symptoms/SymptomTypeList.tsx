@@ -52,7 +52,7 @@ export function SymptomTypeList({ symptomTypes }: { symptomTypes: SymptomType[] 
             )}
           </RowGroup>
           <AppText variant="secondary" isMuted>
-            非表示にしても、これまでの記録とレポートには残ります。
+            非表示にしても、これまでの記録は残ります。
           </AppText>
           {addButton}
         </>

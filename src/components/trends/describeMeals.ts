@@ -24,7 +24,7 @@ const icons: Record<Nutrient, IconName> = {
 
 function formatTotal(nutrient: Nutrient, { value, isPartial }: NutrientTotal): string {
   if (value === undefined) return '数値なし';
-  return `${formatNutrient(nutrient, value)}${isPartial ? ' (一部)' : ''}`;
+  return `${formatNutrient(nutrient, value)}${isPartial ? '\n（一部）' : ''}`;
 }
 
 function describeNutrient(statistics: MealStatistics, nutrient: Nutrient, range: DateRange): Trend {

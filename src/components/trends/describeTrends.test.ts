@@ -120,7 +120,7 @@ describe('meals', () => {
       { mark: 'solid', values: [] },
       { mark: 'hatched', values: [{ value: 234 }] },
     ]);
-    expect(trend?.rows[0]?.cells[0]).toBe('234 kcal (一部)');
+    expect(trend?.rows[0]?.cells[0]).toBe('234 kcal\n（一部）');
   });
 
   test('a day with only photos is listed and is not drawn as 0', () => {

@@ -18,7 +18,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
         icon="alert-circle-outline"
         tone="error"
         title="記録を読み込めませんでした"
-        message="記録は消していません。もう一度お試しください。"
+        message={'記録は消していません。\nもう一度お試しください。'}
       >
         <Button label="もう一度読み込む" variant="outline" onPress={query.refetch} />
       </EmptyState>

@@ -12,6 +12,15 @@ export interface PartitionIndex {
 
 export const createPartitionIndex = (): PartitionIndex => ({ months: [], spans: {} });
 
+const DAY_MS = 86_400_000;
+
+/**
+ * A dose log's partition is the month of its local date, which can begin up to a day before the UTC
+ * month. Queries reach that day through this function, so it needs no span in every month.
+ */
+export const getMonthOfNextDay = (instant: string) =>
+  getUtcMonth(new Date(Date.parse(instant) + DAY_MS).toISOString());
+
 /** Extends `index` to cover `record` in `partitionMonth`. Returns whether `index` changed. */
 export function extendIndex(
   index: PartitionIndex,
@@ -24,9 +33,11 @@ export function extendIndex(
     index.months.sort();
     hasChanged = true;
   }
-  for (const month of record.deleted ? [] : getRecordTimes(record).map(getUtcMonth)) {
+  for (const time of record.deleted ? [] : getRecordTimes(record)) {
+    const month = getUtcMonth(time);
     const [first, last] = index.spans[partitionMonth] ?? [partitionMonth, partitionMonth];
     if (month >= first && month <= last) continue;
+    if (record.entityType === 'doseLog' && getMonthOfNextDay(time) === partitionMonth) continue;
     index.spans[partitionMonth] = month < first ? [month, last] : [first, month];
     hasChanged = true;
   }

@@ -5,6 +5,7 @@ import {
   getUtcMonth,
   type AccountCollectionType,
   type EntityType,
+  type LiveRecord,
   type ProfileCollectionType,
   type RecordLocator,
   type RecordOf,
@@ -15,11 +16,15 @@ import {
   createPartitionIndex,
   findPartitions,
   findPreviousMonth,
+  getMonthOfNextDay,
   shiftMonth,
   type PartitionIndex,
 } from './partitionIndex';
 import { getIndexKey, getRecordKey, QUEUE_KEY } from './storageKeys';
 import type { StoredRecord } from './storedRecord';
+
+/** A dose log has several times, so it has no single position in a list. */
+export type PagedType = Exclude<TimeSeriesType, 'doseLog'>;
 
 interface PageRequest {
   /** Reading stops after the first month that brings the page to this many records. */
@@ -28,16 +33,19 @@ interface PageRequest {
   cursor?: string;
 }
 
-export interface RecordPage<Type extends TimeSeriesType> {
+export interface RecordPage<Type extends PagedType> {
   /** Newest first. */
   records: RecordOf<Type>[];
   nextCursor?: string;
 }
 
+/** The live records of profiles' collections, by key. The owner clears it after writing one. */
+export type CollectionCache = Map<string, Promise<LiveRecord[]>>;
+
 const MAX_MONTH = '9999-12';
 
 /** Every query except `readStoredRecords` and `readUnsyncedRecords` omits tombstones. */
-export function createRecordReader(storage: KeyValueStorage) {
+export function createRecordReader(storage: KeyValueStorage, collectionCache: CollectionCache) {
   async function readStoredRecords(keys: readonly string[]): Promise<StoredRecord[]> {
     return [...(await readValues<StoredRecord[]>(storage, keys)).values()].flat();
   }
@@ -59,8 +67,10 @@ export function createRecordReader(storage: KeyValueStorage) {
     { start, end }: InstantRange,
   ) {
     const lastInstant = new Date(Date.parse(end) - 1).toISOString();
-    const keys = findPartitions(index, getUtcMonth(start), getUtcMonth(lastInstant)).map(
-      (partitionMonth) => getRecordKey({ entityType, profileId, partitionMonth }),
+    const lastMonth =
+      entityType === 'doseLog' ? getMonthOfNextDay(lastInstant) : getUtcMonth(lastInstant);
+    const keys = findPartitions(index, getUtcMonth(start), lastMonth).map((partitionMonth) =>
+      getRecordKey({ entityType, profileId, partitionMonth }),
     );
     const matches = (await readLiveRecords<Type>(keys)).filter((record) =>
       getRecordTimes(record).some((time) => time >= start && time < end),
@@ -78,7 +88,7 @@ export function createRecordReader(storage: KeyValueStorage) {
   }
 
   /** Reads whole UTC months backwards from the newest record, or from `cursor`. */
-  async function readPage<Type extends TimeSeriesType>(
+  async function readPage<Type extends PagedType>(
     entityType: Type,
     profileId: string,
     { minCount, cursor = MAX_MONTH }: PageRequest,
@@ -90,10 +100,7 @@ export function createRecordReader(storage: KeyValueStorage) {
       const start = new Date(`${month}-01`).toISOString();
       const end = new Date(`${shiftMonth(month, 1)}-01`).toISOString();
       const matches = await readIndexedRange(index, entityType, profileId, { start, end });
-      // A dose log can have times in two months. It is listed under its first time only.
-      const isListed = (record: RecordOf<Type>) =>
-        getUtcMonth(getRecordTimes(record)[0] ?? '') === month;
-      records.push(...matches.filter(isListed).reverse());
+      records.push(...matches.reverse());
       month = findPreviousMonth(index, month);
     }
     return { records, nextCursor: month && shiftMonth(month, 1) };
@@ -102,10 +109,21 @@ export function createRecordReader(storage: KeyValueStorage) {
   const readAccountCollection = <Type extends AccountCollectionType>(entityType: Type) =>
     readLiveRecords<Type>([getRecordKey({ entityType })]);
 
-  const readCollection = <Type extends ProfileCollectionType>(
+  /** Visits accumulate under one key, so each collection is parsed once and then shared. */
+  async function readCollection<Type extends ProfileCollectionType>(
     entityType: Type,
     profileId: string,
-  ) => readLiveRecords<Type>([getRecordKey({ entityType, profileId })]);
+  ) {
+    const key = getRecordKey({ entityType, profileId });
+    const records = collectionCache.get(key) ?? readLiveRecords<Type>([key]);
+    collectionCache.set(key, records);
+    try {
+      return [...(await records)] as RecordOf<Type>[];
+    } catch (error) {
+      collectionCache.delete(key);
+      throw error;
+    }
+  }
 
   async function readRecord<Type extends EntityType>(
     locator: RecordLocator & { entityType: Type },

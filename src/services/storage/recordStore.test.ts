@@ -85,6 +85,66 @@ describe('ranges', () => {
   });
 });
 
+describe('a dose log at 08:00 in Japan on the first of a month', () => {
+  const scheduledAt = '2026-12-31T23:00:00.000Z';
+
+  beforeEach(() =>
+    store.saveRecords([
+      {
+        entityType: 'doseLog',
+        id: 'log',
+        profileId: sampleParent.id,
+        partitionMonth: '2027-01',
+        medicationId: 'medication',
+        status: 'skipped',
+        scheduledAt,
+      },
+    ]),
+  );
+
+  test('is found by a range that ends in the previous UTC month', async () => {
+    const range = { start: scheduledAt, end: '2026-12-31T23:30:00.000Z' };
+    expect(await store.readRange('doseLog', sampleParent.id, range)).toHaveLength(1);
+  });
+
+  test('adds no span to the index', async () => {
+    expect((await store.readIndex('doseLog', sampleParent.id)).spans).toEqual({});
+  });
+});
+
+describe('a collection that was read before', () => {
+  const report: Draft = {
+    entityType: 'report',
+    id: 'report',
+    profileId: sampleParent.id,
+    from: '2027-01-01',
+    to: '2027-01-02',
+    sections: [],
+    createdAt: NOW,
+  };
+  const readReports = () => store.readCollection('report', sampleParent.id);
+
+  beforeEach(async () => {
+    await store.saveRecords([report]);
+    await readReports();
+  });
+
+  test('reflects a later write', async () => {
+    await store.saveRecords([{ ...report, id: 'other' }]);
+    expect(await readReports()).toHaveLength(2);
+  });
+
+  test('is empty once its profile is deleted', async () => {
+    await store.deleteRecords([sampleParent]);
+    expect(await readReports()).toEqual([]);
+  });
+
+  test('is empty once the store is cleared', async () => {
+    await store.clear();
+    expect(await readReports()).toEqual([]);
+  });
+});
+
 describe('pages', () => {
   test('pages hold whole months, newest first, and skip empty months', async () => {
     await saveReadingsOn('2025-03-01', '2026-12-01', '2026-12-02', '2027-01-01');

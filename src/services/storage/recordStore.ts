@@ -8,7 +8,7 @@ import {
 } from '../../domain/records';
 import type { Clock } from '../device/system';
 import { readValue, writeValue, type KeyValueStorage } from './keyValueStorage';
-import { createRecordReader } from './recordReader';
+import { createRecordReader, type CollectionCache } from './recordReader';
 import { createRecordWriter, type MergeRecord } from './recordWriter';
 import { getDeviceKey, METADATA_KEY } from './storageKeys';
 import type { StoredRecord } from './storedRecord';
@@ -28,7 +28,8 @@ type ChangeListener = (
 
 /** The phone's copy of one account's records. Writes run one at a time, in call order. */
 export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
-  const reader = createRecordReader(storage);
+  const collectionCache: CollectionCache = new Map();
+  const reader = createRecordReader(storage, collectionCache);
   const writer = createRecordWriter(storage, reader);
   const serialize = pLimit(1);
   const listeners = new Set<ChangeListener>();
@@ -53,7 +54,9 @@ export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
     merge: MergeRecord<Input>,
   ) {
     const { changedRecords, replacedRecords } = await serialize(() =>
-      writer.mergeRecords(inputs, merge),
+      writer.mergeRecords(inputs, merge).finally(() => {
+        if (inputs.some(({ partitionMonth }) => !partitionMonth)) collectionCache.clear();
+      }),
     );
     if (changedRecords.length > 0)
       listeners.forEach((listener) => listener(changedRecords, replacedRecords));
@@ -89,6 +92,7 @@ export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
     await serialize(async () => {
       const keys = (await storage.getAllKeys()).filter((key) => key !== METADATA_KEY);
       if (keys.length > 0) await storage.multiRemove(keys);
+      collectionCache.clear();
       await storage.multiRemove([METADATA_KEY]);
     });
     listeners.forEach((listener) => listener([], []));
