@@ -109,6 +109,8 @@ const doseSchedule = z
     ...profileFields,
     medicationId: idField,
     times: z.array(z.object({ timeOfDay: timeOfDayField, dosePerTake })).max(limits.doseTimeCount),
+    dosePerTake: dosePerTake.optional().describe('The amount of a version without `times`.'),
+    unit: unit.optional().describe('The unit of the amounts of this version.'),
     daysOfWeek: z.int().min(1).max(127).optional().describe('Bitmask; bit 0 is Sunday.'),
     intervalDays: createIntegerField(limits.intervalDays).optional(),
     anchorDate: dateField,

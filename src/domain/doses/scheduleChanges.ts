@@ -28,11 +28,11 @@ export interface ChangeContext {
   createId(): string;
 }
 
-type MedicationKey = Pick<Medication, 'id' | 'profileId'>;
+type MedicationFields = Pick<Medication, 'id' | 'profileId' | 'dosePerTake' | 'unit'>;
 
 export const createVersion = (
-  medication: MedicationKey,
-  { times, daysOfWeek, intervalDays, anchorDate }: DosePattern,
+  medication: MedicationFields,
+  { times, dosePerTake, unit, daysOfWeek, intervalDays, anchorDate }: DosePattern,
   activeFrom: Date,
   id: string,
 ): Draft<DoseSchedule> => ({
@@ -41,6 +41,8 @@ export const createVersion = (
   profileId: medication.profileId,
   medicationId: medication.id,
   times,
+  dosePerTake: times.length === 0 ? (dosePerTake ?? medication.dosePerTake) : undefined,
+  unit: unit ?? medication.unit,
   daysOfWeek,
   intervalDays,
   anchorDate,
@@ -81,7 +83,7 @@ export function isDeferredToTomorrow(
 /** Starts `pattern` now, and discards the versions that have not begun, which would override it. */
 export function startVersion(
   schedules: readonly DoseSchedule[],
-  medication: MedicationKey,
+  medication: MedicationFields,
   pattern: DosePattern,
   { now, createId }: ChangeContext,
 ): RecordChanges {
@@ -97,23 +99,26 @@ export function startVersion(
 const listFutureVersions = (versions: readonly DoseSchedule[], now: Date) =>
   versions.filter((version) => version.activeFrom > now.toISOString());
 
-/** Returns `current` with the amounts that `pattern` has for the same times of day. */
+/** Returns `current` with the unit of `pattern`, and its amounts for the same times of day. */
 const applyAmounts = (current: DosePattern, pattern: DosePattern): DosePattern => ({
   ...current,
+  dosePerTake: isAsNeeded(current) ? (pattern.dosePerTake ?? current.dosePerTake) : undefined,
+  unit: pattern.unit ?? current.unit,
   times: current.times.map(
     (time) => pattern.times.find(({ timeOfDay }) => timeOfDay === time.timeOfDay) ?? time,
   ),
 });
 
+const getAmountKey = ({ times, dosePerTake, unit }: DosePattern) =>
+  [times.map((time) => time.dosePerTake), dosePerTake, unit].join('|');
+
 export const hasSameAmounts = (current: DosePattern, pattern: DosePattern) =>
-  applyAmounts(current, pattern).times.every(
-    (time, index) => time.dosePerTake === current.times[index]?.dosePerTake,
-  );
+  getAmountKey(applyAmounts(current, pattern)) === getAmountKey(current);
 
 /** Amounts change now. Days and times change now or tomorrow (`isDeferredToTomorrow`). */
 export function changeSchedule(
   schedules: readonly DoseSchedule[],
-  medication: MedicationKey,
+  medication: MedicationFields,
   pattern: DosePattern,
   context: ChangeContext,
 ): RecordChanges {

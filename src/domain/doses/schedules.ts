@@ -4,10 +4,10 @@ import type { DoseSchedule, Medication } from '../records';
 
 export type DoseTime = DoseSchedule['times'][number];
 
-/** The days and times of a regimen. Without `times`, the medicine is taken as needed. */
+/** The days, times and amounts of a regimen. Without `times`, the medicine is taken as needed. */
 export type DosePattern = Pick<
   DoseSchedule,
-  'times' | 'daysOfWeek' | 'intervalDays' | 'anchorDate'
+  'times' | 'dosePerTake' | 'unit' | 'daysOfWeek' | 'intervalDays' | 'anchorDate'
 >;
 
 /** A local date and time as `YYYY-MM-DDTHH:mm:ss.sssZ`, where `Z` is only padding. Sorts as text. */

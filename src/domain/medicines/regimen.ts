@@ -45,7 +45,9 @@ export interface RegimenInput {
 }
 
 export interface Regimen
-  extends Omit<DosePattern, 'anchorDate'>, Pick<Medication, 'dosePerTake' | 'unit' | 'alarmOn'> {
+  extends
+    Pick<DosePattern, 'times' | 'daysOfWeek' | 'intervalDays'>,
+    Pick<Medication, 'dosePerTake' | 'unit' | 'alarmOn'> {
   /** Present with `intervalDays`. */
   firstDate?: LocalDate;
 }
@@ -176,6 +178,8 @@ export function parseRegimenInput(input: RegimenInput): FormResult<Regimen> {
 /** Without an interval, doses begin at the medicine's `startDate`. */
 export const toDosePattern = (regimen: Regimen, startDate: LocalDate): DosePattern => ({
   times: regimen.times,
+  dosePerTake: regimen.times.length === 0 ? regimen.dosePerTake : undefined,
+  unit: regimen.unit,
   daysOfWeek: regimen.daysOfWeek,
   intervalDays: regimen.intervalDays,
   anchorDate: regimen.firstDate ?? startDate,

@@ -26,9 +26,10 @@ export const describeTimes = ({ times }: DosePattern) =>
 
 /** `1回1錠`, or `8:00 1錠、20:00 2錠` when the amounts differ. */
 export function describeAmounts(medication: Amount, pattern: DosePattern | undefined): string {
-  const { unit } = medication;
+  const unit = pattern?.unit ?? medication.unit;
   const times = pattern?.times ?? [];
-  if (!hasDosePerTime(times)) return `1回${formatAmount({ ...medication, ...times[0] })}`;
+  const dosePerTake = times[0]?.dosePerTake ?? pattern?.dosePerTake ?? medication.dosePerTake;
+  if (!hasDosePerTime(times)) return `1回${formatAmount({ dosePerTake, unit })}`;
   return times
     .map((time) => `${formatTimeOfDay(time.timeOfDay)} ${formatAmount({ ...time, unit })}`)
     .join('、');

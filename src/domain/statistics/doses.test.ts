@@ -8,6 +8,9 @@ import {
   type TreatmentFixture,
 } from '../../../test/support/doseFixtures';
 import { answerDose } from '../doses/doseLogs';
+import { editMedication } from '../medicines/medicineInput';
+import type { Regimen } from '../medicines/regimen';
+import type { Medication } from '../records';
 import { getDoseStatistics } from './doses';
 
 let fixture: TreatmentFixture;
@@ -124,6 +127,29 @@ describe('changes', () => {
     getStatistics('7/31', '7/1', '7/31').changes.map(
       ({ date, description }) => `${date.slice(5)} ${description}`,
     );
+
+  function editRegimen(time: string, medication: Medication, changes: Partial<Regimen>) {
+    const regimen = { ...medication, times: [], ...changes };
+    const { schedules } = fixture.getTreatment();
+    const parsed = { details: medication, regimen };
+    fixture.applyChanges(editMedication(schedules, medication, parsed, fixture.getContext(time)));
+  }
+
+  test("a change of an as-needed medicine's amount is listed", () => {
+    editRegimen('7/5 12:00', fixture.addMedicine('7/1 06:00', { times: [] }), { dosePerTake: 2 });
+    expect(listChanges()).toEqual(['07-01 開始', '07-05 1回1錠 → 1回2錠']);
+  });
+
+  test('an as-needed medicine that is saved unchanged has no change', () => {
+    editRegimen('7/5 12:00', fixture.addMedicine('7/1 06:00', { times: [] }), {});
+    expect(listChanges()).toEqual(['07-01 開始']);
+  });
+
+  test('the earlier amount keeps its own unit', () => {
+    const times = [{ timeOfDay: '08:00', dosePerTake: 200 }];
+    editRegimen('7/5 12:00', fixture.addMedicine('7/1 06:00'), { times, unit: 'mg' });
+    expect(listChanges()).toEqual(['07-01 開始', '07-05 1回1錠 → 1回200mg']);
+  });
 
   test('start, dose, schedule and stop are listed with their dates', () => {
     const medication = fixture.addMedicine('7/1 06:00');
