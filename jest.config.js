@@ -18,7 +18,9 @@ const createPlatformProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first route test of each platform compiles the whole app.
+  testTimeout: 300_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

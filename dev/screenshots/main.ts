@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
@@ -9,7 +10,6 @@ import { exportPreview, servePreview } from './previewServer';
 import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
-const PAGE_CONCURRENCY = 2;
 
 const { values: options } = parseArgs({
   options: {
@@ -39,7 +39,7 @@ async function captureScreenshots() {
 
   const server = await servePreview();
   const browser = await launchChromium();
-  const limit = pLimit(PAGE_CONCURRENCY);
+  const limit = pLimit(availableParallelism());
   const captures = selectedDevices.flatMap(([deviceName, device]) =>
     scenes.map((scene) =>
       limit(async () => {

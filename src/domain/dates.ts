@@ -13,7 +13,8 @@ export interface InstantRange {
   end: string;
 }
 
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const padTwoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 

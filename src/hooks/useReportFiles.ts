@@ -6,6 +6,7 @@ import {
   ensureReportFile,
   loadReportHtml,
   removeDeletedReportFiles,
+  removeOrphanedReportFiles,
 } from '../services/reports/reportFiles';
 import { useReportStore } from '../stores/reportStore';
 import { showToast } from '../stores/toastStore';
@@ -78,13 +79,11 @@ export function usePastReportActions(report: Report) {
 
 export function useReportFileCleanup() {
   const runtime = useRuntime();
-  useEffect(
-    () =>
-      runtime.recordStore.subscribe((changedRecords) => {
-        removeDeletedReportFiles(runtime, changedRecords).catch(() =>
-          showToast('PDFのファイルを削除できませんでした'),
-        );
-      }),
-    [runtime],
-  );
+  useEffect(() => {
+    const reportFailure = () => showToast('PDFのファイルを削除できませんでした');
+    removeOrphanedReportFiles(runtime).catch(reportFailure);
+    return runtime.recordStore.subscribe((changedRecords) => {
+      removeDeletedReportFiles(runtime, changedRecords).catch(reportFailure);
+    });
+  }, [runtime]);
 }

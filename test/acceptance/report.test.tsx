@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleFamily, sampleParent } from '../../dev/sampleData/sampleFamily';
 import type { Draft } from '../../src/domain/records';
 import { pressButton, pressControl } from '../support/actions';
-import { renderApp, TEST_TIME } from '../support/renderApp';
+import { createPhone, renderApp, TEST_TIME } from '../support/renderApp';
 
 const pastReport: Draft = {
   entityType: 'report',
@@ -69,4 +69,16 @@ test('deleting a report erases its file', async () => {
   await pressButton('このレポートを削除');
 
   expect(phone.fileStorage.files.size).toBe(0);
+});
+
+test('the PDFs of a profile that no longer exists are erased at launch', async () => {
+  const phone = createPhone();
+  await phone.fileStorage.writeBytes(
+    'cache/reports/deleted-profile/report/a.pdf',
+    new Uint8Array(),
+  );
+
+  await renderApp({ records: [sampleParent], phone });
+
+  await waitFor(() => expect(phone.fileStorage.files.size).toBe(0));
 });

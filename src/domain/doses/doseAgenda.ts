@@ -1,12 +1,12 @@
 import { groupBy } from '../collections';
-import { addDays, toLocalDate, type DateRange, type LocalDate } from '../dates';
+import { HOUR_MS, addDays, toLocalDate, type DateRange, type LocalDate } from '../dates';
 import type { Medication } from '../records';
 import { SNOOZE_MINUTES } from '../reminders/snooze';
 import { isAnswered, listDoses, type Dose, type Treatment } from './doses';
 import { findLatestRegimen, getCycleDays, getNextDoseDate } from './schedules';
 
 /** One tap records a dose from this long before it is due, so a second tap cannot take tonight's. */
-const EARLY_ANSWER_MS = 4 * 3_600_000;
+const EARLY_ANSWER_MS = 4 * HOUR_MS;
 /** Enough for the next dose to follow one that was answered early and one that was moved. */
 const LOOKAHEAD_CYCLE_COUNT = 2;
 

@@ -1,10 +1,9 @@
 import { sortBy } from '../collections';
-import { addDays, getDaysBetween, toLocalDate, type DateRange } from '../dates';
+import { HOUR_MS, addDays, getDaysBetween, toLocalDate, type DateRange } from '../dates';
 import type { DoseLog, Draft, Medication } from '../records';
 import { isAnswered, listDoses, type Dose, type Treatment } from './doses';
 import { findLatestRegimen, getCycleDays } from './schedules';
 
-const HOUR_MS = 3_600_000;
 const EDITABLE_MS = 24 * HOUR_MS;
 /** A dose taken this long after it was due still answers it, even on the next day. */
 const LATE_ANSWER_MS = 12 * HOUR_MS;

@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from '../collections';
 import {
+  HOUR_MS,
   isInRange,
   listDates,
   toInstant,
@@ -45,7 +46,7 @@ export interface Dose {
   log?: DoseLog;
 }
 
-const MISSED_AFTER_MS = 2 * 3_600_000;
+const MISSED_AFTER_MS = 2 * HOUR_MS;
 
 const createDoseId = (medicationId: string, date: LocalDate, timeOfDay: string) =>
   `${medicationId}:${date}:${timeOfDay}`;

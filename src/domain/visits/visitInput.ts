@@ -1,4 +1,4 @@
-import { addDays, toInstant, toLocalDate, type LocalDate } from '../dates';
+import { HOUR_MS, addDays, toInstant, toLocalDate, type LocalDate } from '../dates';
 import {
   combineFields,
   parseLabel,
@@ -12,7 +12,6 @@ import type { ReminderMinutes } from './visitReminder';
 
 const DEFAULT_TIME_OF_DAY = '10:00';
 const DEFAULT_LEAD_DAY_COUNT = 7;
-const HOUR_MS = 3_600_000;
 
 export interface VisitInput extends Pick<Visit, 'status' | 'visitType' | 'facility'> {
   startAt: Date;

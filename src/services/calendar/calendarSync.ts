@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { HOUR_MS } from '../../domain/dates';
 import type { Profile, Visit } from '../../domain/records';
 import type { CalendarEvent } from '../device/calendar';
 import type { Runtime } from '../runtime';
@@ -16,7 +17,7 @@ interface CalendarLink {
 }
 
 const DEVICE_VALUE_NAME = 'calendarLinks';
-const EVENT_DURATION_MS = 3_600_000;
+const EVENT_DURATION_MS = HOUR_MS;
 
 /** Two concurrent runs would each create an event for the same visit. */
 const serialize = pLimit(1);

@@ -7,7 +7,8 @@ import type { Runtime } from '../runtime';
 import type { StoredRecord } from '../storage/storedRecord';
 
 // PDFs can be generated again, so they are in the cache, which iCloud does not back up.
-const getProfileDirectory = (profileId: string) => `cache/reports/${profileId}` as const;
+const REPORT_DIRECTORY = 'cache/reports';
+const getProfileDirectory = (profileId: string) => `${REPORT_DIRECTORY}/${profileId}` as const;
 const getReportDirectory = (profileId: string, reportId: string) =>
   `${getProfileDirectory(profileId)}/${reportId}` as const;
 
@@ -57,5 +58,15 @@ export async function removeDeletedReportFiles(
     if (record.entityType === 'profile') await fileStorage.remove(getProfileDirectory(record.id));
     if (record.entityType === 'report' && record.profileId)
       await fileStorage.remove(getReportDirectory(record.profileId, record.id));
+  }
+}
+
+/** Completes the erasure for a profile whose deletion was followed by a crash. */
+export async function removeOrphanedReportFiles({ fileStorage, recordStore }: Runtime) {
+  const directoryNames = await fileStorage.listNames(REPORT_DIRECTORY);
+  const profiles = await recordStore.readAccountCollection('profile');
+  for (const profileId of directoryNames) {
+    if (!profiles.some(({ id }) => id === profileId))
+      await fileStorage.remove(getProfileDirectory(profileId));
   }
 }

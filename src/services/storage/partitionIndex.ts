@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../domain/dates';
 import { getRecordTimes, getUtcMonth, type SyncRecord } from '../../domain/records';
 
 /**
@@ -11,8 +12,6 @@ export interface PartitionIndex {
 }
 
 export const createPartitionIndex = (): PartitionIndex => ({ months: [], spans: {} });
-
-const DAY_MS = 86_400_000;
 
 /**
  * A dose log's partition is the month of its local date, which can begin up to a day before the UTC

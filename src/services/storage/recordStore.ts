@@ -87,7 +87,7 @@ export function createRecordStore(storage: KeyValueStorage, clock: Clock) {
   const writeDeviceValue = (name: string, value: unknown) =>
     serialize(() => writeValue(storage, getDeviceKey(name), value));
 
-  /** Removes every key. The metadata is last, so that leftovers never pass to another account. */
+  /** Removes every key. The metadata is last, so that remaining keys never belong to another account. */
   async function clear() {
     await serialize(async () => {
       const keys = (await storage.getAllKeys()).filter((key) => key !== METADATA_KEY);
