@@ -126,3 +126,29 @@ test('the appendix lists a reading after midnight under the day before', async (
   ]);
   expect(pages.join()).toContain('1/5(火) 翌0:30　126/80');
 });
+
+test.each([
+  [undefined, true],
+  [true, false],
+])(
+  'with startDateUnknown %p, the claim that a medicine began is %p',
+  async (startDateUnknown, expected) => {
+    const html = await buildHtml([
+      {
+        entityType: 'medication',
+        id: 'medication',
+        profileId: sampleParent.id,
+        name: 'ロサルタン',
+        dosePerTake: 1,
+        unit: '錠',
+        route: 'oral',
+        source: 'manual',
+        otc: false,
+        alarmOn: false,
+        startDate: '2027-01-05',
+        startDateUnknown,
+      },
+    ]);
+    expect(html.includes('開始')).toBe(expected);
+  },
+);

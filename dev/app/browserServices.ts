@@ -48,6 +48,7 @@ function createSceneServices(scene: NonNullable<typeof screenshotScene>): Servic
       'device/preferences',
       JSON.stringify({ fontSize: scene.fontSize }),
     );
+    fakes.notificationScheduler.setPermission('granted');
     await scene.prepare?.(fakes);
   }
   const preparation = prepareScene();

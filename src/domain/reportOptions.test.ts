@@ -47,6 +47,12 @@ test('the range since the last visit counts done consultations only', () => {
   expect(getRangeSinceLastVisit(visits, '2027-01-10')).toEqual(range);
 });
 
+test("the range since the last visit skips today's consultation", () => {
+  expect(
+    getRangeSinceLastVisit([createVisit('2026-12-12'), createVisit('2027-01-10')], '2027-01-10'),
+  ).toEqual(range);
+});
+
 test('the range since the last visit is limited to 180 days', () => {
   expect(getRangeSinceLastVisit([createVisit('2025-01-01')], '2027-06-29')?.from).toBe(
     '2027-01-01',

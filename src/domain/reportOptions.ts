@@ -40,7 +40,7 @@ export const rangePresetLabels = {
 } as const;
 export type RangePreset = keyof typeof rangePresetLabels;
 
-/** Returns the range from the last done consultation to `today`, limited to 180 days. */
+/** Returns the range from the last done consultation before `today`, limited to 180 days. */
 export function getRangeSinceLastVisit(
   visits: readonly Visit[],
   today: LocalDate,
@@ -48,7 +48,7 @@ export function getRangeSinceLastVisit(
   const dates = visits
     .filter((visit) => visit.status === 'done' && visit.visitType === 'consultation')
     .map((visit) => toLocalDate(visit.startAt))
-    .filter((date) => date <= today);
+    .filter((date) => date < today);
   const lastDate = sortBy(dates, (date) => date).at(-1);
   if (lastDate === undefined) return undefined;
   const longestRange = getRangeEndingOn(today, recordLimits.reportDayCount);

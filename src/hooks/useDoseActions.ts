@@ -1,5 +1,5 @@
-import { formatDay, formatShortDay } from '../domain/dateFormat';
-import { addDays, toLocalDate, type LocalDate } from '../domain/dates';
+import { formatShortDay } from '../domain/dateFormat';
+import { toLocalDate, type LocalDate } from '../domain/dates';
 import {
   answerDose,
   moveDose,
@@ -8,10 +8,10 @@ import {
 } from '../domain/doses/doseLogs';
 import { getMovableInterval, getMovedTime, moveSeries } from '../domain/doses/doseMoves';
 import type { Dose } from '../domain/doses/doses';
-import { mergeChanges, type RecordChanges } from '../domain/doses/scheduleChanges';
+import { mergeChanges } from '../domain/doses/scheduleChanges';
 import type { Medication } from '../domain/records';
-import { requestConfirmation } from '../stores/confirmationStore';
 import { useAction } from './useAction';
+import { useAskToMoveSeries } from './useAskToMoveSeries';
 import { useTreatmentWriter } from './useTreatment';
 
 const describeDoses = (doses: readonly Dose[]) =>
@@ -19,26 +19,8 @@ const describeDoses = (doses: readonly Dose[]) =>
 
 /** Returns the function that answers `doses`. It rejects when the write fails. */
 export function useAnswerDoses() {
-  const { getContext, readSchedules, saveChanges } = useTreatmentWriter();
-
-  /** Asks whether the later infusions follow those of `doses` that were given on another day. */
-  async function askToMoveSeries(doses: Dose[], date: LocalDate): Promise<RecordChanges[]> {
-    const schedules = await readSchedules();
-    const getInterval = (dose: Dose) => getMovableInterval(schedules, dose, date, getContext().now);
-    const shiftedDoses = doses.filter((dose) => dose.date !== date && getInterval(dose));
-    const intervalDays = shiftedDoses[0] && getInterval(shiftedDoses[0]);
-    if (!intervalDays) return [];
-    const isConfirmed = await requestConfirmation({
-      title: '次回からの予定も変えますか？',
-      message: `予定と違う日の点滴です。この日から${intervalDays}日ごとにすると、次回は${formatDay(addDays(date, intervalDays))}になります。`,
-      confirmLabel: '次回からも変える',
-      cancelLabel: '今回だけ',
-    });
-    if (!isConfirmed) return [];
-    return shiftedDoses.map((dose) =>
-      moveSeries(schedules, { ...dose, status: 'taken' }, date, getContext()),
-    );
-  }
+  const { getContext, saveChanges } = useTreatmentWriter();
+  const askToMoveSeries = useAskToMoveSeries();
 
   return async (doses: Dose[], answer: DoseAnswer) => {
     const { now } = getContext();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { getDefaultMealTime, getDefaultSlot, mealSlots } from '../domain/meals/meal';
+import { getDefaultMealTime, getDefaultSlot, mealSlots, type MealSlot } from '../domain/meals/meal';
 import { parseMealInput, toMealInput } from '../domain/meals/mealInput';
 import type { Meal } from '../domain/records';
 import { prepareMealUndo, saveMeal } from '../services/meals/mealWriter';
@@ -17,7 +17,9 @@ function useMealDefaults() {
   const params = useLocalSearchParams<{ slot?: string }>();
   const time = useDefaultRecordTime();
   const slot = mealSlots.find((candidate) => candidate === params.slot) ?? getDefaultSlot(time);
-  return { slot, at: getDefaultMealTime(slot, time, clock.now()) };
+  const [openedAt] = useState(() => clock.now());
+  const getSlotTime = (chosenSlot: MealSlot) => getDefaultMealTime(chosenSlot, time, openedAt);
+  return { slot, at: getSlotTime(slot), getSlotTime };
 }
 
 /** Unlike `useRecordForm`, it writes the photo with the record, and its undo restores both. */
@@ -28,8 +30,9 @@ export function useMealForm(meal: Meal | undefined) {
     () => meal ?? ({ entityType: 'meal', id: runtime.createId(), profileId: profile.id } as const),
   );
 
+  const defaults = useMealDefaults();
   const form = useForm({
-    initialValues: toMealInput(meal, useMealDefaults()),
+    initialValues: toMealInput(meal, defaults),
     parse: parseMealInput,
     save: async ({ photoBytes, ...content }) => {
       const isPhotoErased = meal?.photoRemoteKey !== content.photoRemoteKey;
@@ -47,5 +50,13 @@ export function useMealForm(meal: Meal | undefined) {
     form.complete();
   }, DELETION_FAILURE_MESSAGE);
 
-  return { ...form, deleteRecord: meal && (() => deletion.run(meal)) };
+  /** A new meal's time follows its slot until the user picks a time. */
+  function selectSlot(slot: MealSlot) {
+    const isDefaultTime =
+      form.values.at.getTime() === defaults.getSlotTime(form.values.slot).getTime();
+    if (!meal && isDefaultTime) form.setValue('at', defaults.getSlotTime(slot));
+    form.setValue('slot', slot);
+  }
+
+  return { ...form, selectSlot, deleteRecord: meal && (() => deletion.run(meal)) };
 }

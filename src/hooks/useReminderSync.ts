@@ -57,8 +57,22 @@ function useDeviceTask(task: DeviceTask) {
   );
 }
 
+/** A delivered notification names its profile, so it must not outlive that profile. */
+function useDismissOnProfileDeletion() {
+  const { recordStore, notificationScheduler } = useRuntime();
+  useEffect(
+    () =>
+      recordStore.subscribe((records) => {
+        if (!records.some(({ entityType, deleted }) => entityType === 'profile' && deleted)) return;
+        notificationScheduler.dismissAll().catch(() => showToast('届いた通知を消せませんでした'));
+      }),
+    [recordStore, notificationScheduler],
+  );
+}
+
 /** Reconciles the phone's notifications and calendar events with the store. */
 export function useReminderSync() {
   useDeviceTask(notificationTask);
   useDeviceTask(calendarTask);
+  useDismissOnProfileDeletion();
 }

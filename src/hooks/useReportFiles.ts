@@ -46,7 +46,9 @@ export function useReportPreview({ id, options }: { id: string; options: ReportO
     };
     const uri = await ensureReportFile(runtime, profile, report, htmlQuery.data);
     await runtime.recordStore.saveRecords([report]);
-    useReportStore.setState({ savedQuestions: options.questions });
+    useReportStore.setState(({ savedQuestions = [] }) => ({
+      savedQuestions: [...savedQuestions, ...options.questions],
+    }));
     await openOutput(output, uri);
   }, PDF_FAILURE_MESSAGE);
 

@@ -20,13 +20,16 @@ import { useRuntime } from './useRuntime';
 import { useStoreQuery } from './useStoreQuery';
 import { useVisits } from './useVisits';
 
-export interface ReportInput extends ReportOptions {
+interface ReportInput extends Omit<ReportOptions, 'questions'> {
+  /** Switching the profile neither loses a question nor puts it in another person's report. */
+  questionsByProfileId: Record<string, string[]>;
   /** `from` and `to` apply only when this is `custom`. */
   preset: RangePreset;
 }
 
 export function useReportForm() {
   const { createId } = useRuntime();
+  const profileId = useActiveProfile().id;
   const today = useToday();
   const visitsQuery = useVisits();
   const rangeSinceLastVisit = getRangeSinceLastVisit(visitsQuery.data ?? [], today);
@@ -41,10 +44,19 @@ export function useReportForm() {
     })[preset];
 
   const form = useForm<ReportInput, ReportOptions>({
-    initialValues: { ...defaultReportContent, ...last30Days, preset: 'sinceLastVisit' },
+    initialValues: {
+      ...defaultReportContent,
+      ...last30Days,
+      preset: 'sinceLastVisit',
+      questionsByProfileId: {},
+    },
     parse: (input) => {
-      const { preset: _preset, ...options } = input;
-      return parseReportOptions({ ...options, ...getRange(input) });
+      const { preset: _preset, questionsByProfileId, ...options } = input;
+      return parseReportOptions({
+        ...options,
+        questions: questionsByProfileId[profileId] ?? [],
+        ...getRange(input),
+      });
     },
     save: async (options) => {
       useReportStore.setState({ request: { id: createId(), options } });
@@ -53,9 +65,11 @@ export function useReportForm() {
     },
   });
 
+  const { questionsByProfileId } = form.values;
   const savedQuestions = useReportStore((state) => state.savedQuestions);
   useLeaveGuard(
-    form.values.questions
+    Object.values(questionsByProfileId)
+      .flat()
       .map((question) => question.trim())
       .some((question) => question && !savedQuestions?.includes(question)),
   );
@@ -63,7 +77,17 @@ export function useReportForm() {
   const hasLastVisit = rangeSinceLastVisit !== undefined;
   const preset =
     form.values.preset === 'sinceLastVisit' && !hasLastVisit ? 'last30Days' : form.values.preset;
-  return { ...form, visitsQuery, range: getRange(form.values), preset, hasLastVisit };
+  return {
+    ...form,
+    visitsQuery,
+    range: getRange(form.values),
+    preset,
+    hasLastVisit,
+    profileId,
+    questions: questionsByProfileId[profileId] ?? [],
+    setQuestions: (questions: string[]) =>
+      form.setValue('questionsByProfileId', { ...questionsByProfileId, [profileId]: questions }),
+  };
 }
 
 export type ReportForm = ReturnType<typeof useReportForm>;

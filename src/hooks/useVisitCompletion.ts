@@ -1,8 +1,11 @@
+import { toLocalDate } from '../domain/dates';
 import { getMatchRange } from '../domain/doses/doseLogs';
+import { mergeChanges, type RecordChanges } from '../domain/doses/scheduleChanges';
 import type { Visit } from '../domain/records';
 import {
   completeVisit,
   createCompletionInput,
+  listAcceptedOffers,
   parseCompletionInput,
   recordInfusions,
   type Completion,
@@ -10,7 +13,9 @@ import {
 } from '../domain/visits/visitCompletion';
 import { isCalendarEnabled } from '../services/calendar/calendarSync';
 import { readTreatment } from '../services/queries/treatment';
+import { applyChanges } from '../services/storage/recordChanges';
 import { showToast } from '../stores/toastStore';
+import { useAskToMoveSeries } from './useAskToMoveSeries';
 import { useCalendarSetting } from './useCalendarSetting';
 import { useEnableAlarms } from './useEnableAlarms';
 import { useForm } from './useForm';
@@ -29,13 +34,20 @@ export function useInfusionTreatment(profileId: string, takenAt: Date) {
 export function useCompletionForm(visit: Visit) {
   const { recordStore, createId, clock, haptics } = useRuntime();
   const enableAlarms = useEnableAlarms();
+  const askToMoveSeries = useAskToMoveSeries();
   const applyCalendarSetting = useCalendarSetting();
 
-  async function createInfusionLogs(completion: Completion) {
+  async function createInfusionChanges(completion: Completion): Promise<RecordChanges[]> {
     if (visit.visitType !== 'infusion') return [];
     const range = getMatchRange(new Date(completion.startAt));
     const treatment = await readTreatment(recordStore, visit.profileId, range);
-    return recordInfusions(treatment, completion, clock.now(), createId);
+    const doses = listAcceptedOffers(treatment, completion, clock.now()).flatMap(
+      ({ dose }) => dose ?? [],
+    );
+    return [
+      { saved: recordInfusions(treatment, completion, clock.now(), createId), deleted: [] },
+      ...(await askToMoveSeries(doses, toLocalDate(completion.startAt))),
+    ];
   }
 
   return useForm<CompletionInput, Completion>({
@@ -43,9 +55,10 @@ export function useCompletionForm(visit: Visit) {
     parse: parseCompletionInput,
     save: async (completion) => {
       const hasCalendarEvent = await isCalendarEnabled(recordStore, visit.id);
-      const logs = await createInfusionLogs(completion);
+      const infusionChanges = await createInfusionChanges(completion);
       const { done, next } = completeVisit(visit, completion, createId);
-      await recordStore.saveRecords([done, ...(next ? [next] : []), ...logs]);
+      const saved = next ? [done, next] : [done];
+      await applyChanges(recordStore, mergeChanges([{ saved, deleted: [] }, ...infusionChanges]));
       haptics.signalSuccess();
       showToast(next ? '通院を記録し、次回の予定を追加しました' : '通院を記録しました');
       if (!next) return;

@@ -4,7 +4,7 @@ import type { ReportOptions } from '../domain/reportOptions';
 interface ReportState {
   /** The options that the preview shows, with the id that the report gets when it is generated. */
   request?: { id: string; options: ReportOptions };
-  /** The questions of the report that was generated last. Leaving the form does not lose those. */
+  /** The questions of the reports generated since launch. Leaving the form does not lose those. */
   savedQuestions?: string[];
 }
 

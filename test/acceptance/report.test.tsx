@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createSampleFamily, sampleParent } from '../../dev/sampleData/sampleFamily';
+import { createSampleFamily, sampleChild, sampleParent } from '../../dev/sampleData/sampleFamily';
 import type { Draft } from '../../src/domain/records';
-import { pressButton, pressControl } from '../support/actions';
+import { fillField, pressButton, pressControl } from '../support/actions';
 import { createPhone, renderApp, TEST_TIME } from '../support/renderApp';
 
 const pastReport: Draft = {
@@ -81,4 +81,18 @@ test('the PDFs of a profile that no longer exists are erased at launch', async (
   await renderApp({ records: [sampleParent], phone });
 
   await waitFor(() => expect(phone.fileStorage.files.size).toBe(0));
+});
+
+test("a question stays out of another profile's report", async () => {
+  await renderApp({ records: [sampleParent, sampleChild], path: '/report' });
+  await pressButton('相談したいことを追加する');
+  await fillField('相談したいこと 1', '薬の量');
+
+  await pressButton(/記録する人を切り替える/);
+  await pressControl('radio', /はると/);
+  await pressButton('プレビューを見る');
+
+  const html = (await screen.findByTestId('pdf-preview')).props.children;
+  expect(html).toContain('はると さん');
+  expect(html).not.toContain('薬の量');
 });

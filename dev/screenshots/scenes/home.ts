@@ -18,6 +18,11 @@ export const scenes: Scene[] = [
     records: [sampleParent],
     prepare: (fakes) => fakes.keyValueStorage.values.set('metadata', '{'),
   },
+  {
+    name: 'home-notifications-off',
+    records: family,
+    prepare: (fakes) => fakes.notificationScheduler.setPermission('undetermined'),
+  },
   { name: 'home-empty', records: [sampleParent] },
   { name: 'home-calendar', records: family, act: (page) => pressButton(page, /カレンダーを開く/) },
   {

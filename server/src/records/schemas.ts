@@ -98,6 +98,10 @@ const medication = z
     prescriber: label.optional(),
     dispensedOn: dateField.optional(),
     startDate: dateField,
+    startDateUnknown: z
+      .boolean()
+      .optional()
+      .describe('`startDate` is only when the medicine was registered or dispensed.'),
     endDate: dateField.optional(),
     alarmOn: z.boolean(),
   })

@@ -1,9 +1,11 @@
 import { formatRelativeDay } from '../../domain/dateFormat';
 import type { LocalDate } from '../../domain/dates';
+import { isActive } from '../../domain/medicines/medication';
 import { isRatedEntry } from '../../domain/symptoms/symptomEntry';
 import { useToday } from '../../hooks/useClock';
 import { useStripRange, useTimeline } from '../../hooks/useTimeline';
 import { HomeDoseCard } from '../medicines/HomeDoseCard';
+import { NotificationBanner } from '../reminders/NotificationBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -31,6 +33,9 @@ export function HomeDay({ date, onSelectDate }: HomeDayProps) {
         const isRated = items.some(
           ({ record }) => record.entityType === 'symptomEntry' && isRatedEntry(record),
         );
+        const hasAlarm = [...timeline.medicationsById.values()].some(
+          (medication) => medication.alarmOn && isActive(medication),
+        );
         const emptyTitle = `${dayName}の記録はまだありません`;
         // Each morning starts empty, and the illustration would push the first dose out of view.
         const hasIllustration = items.length === 0 && timeline.medicationsById.size === 0;
@@ -57,6 +62,7 @@ export function HomeDay({ date, onSelectDate }: HomeDayProps) {
             )}
             {!isRated && <SymptomFreePrompt date={date} dayName={dayName} />}
             <HomeDoseCard date={date} />
+            {hasAlarm && <NotificationBanner />}
             {date === today && <NextVisitCard />}
             {!hasIllustration && (
               <Section title={`${dayName}の記録`}>

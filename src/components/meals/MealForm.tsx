@@ -19,7 +19,7 @@ export function MealForm({ meal }: { meal: Meal | undefined }) {
         label="食事の区分"
         options={toOptions(slotLabels)}
         value={values.slot}
-        onChange={(slot) => setValue('slot', slot)}
+        onChange={form.selectSlot}
       />
       <DateTimeField
         label="日時"

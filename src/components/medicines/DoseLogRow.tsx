@@ -1,3 +1,5 @@
+import { formatShortDay, formatTime } from '../../domain/dateFormat';
+import { HOUR_MS, toLocalDate } from '../../domain/dates';
 import { getStatusLabel } from '../../domain/medicines/medication';
 import { formatAmount } from '../../domain/medicines/regimenText';
 import type { DoseLog, Medication } from '../../domain/records';
@@ -16,13 +18,20 @@ interface DoseLogRowProps {
 export function DoseLogRow({ log, medication: { name, route }, at }: DoseLogRowProps) {
   const isNarrow = useIsNarrow();
   const status = getStatusLabel(log.status, route);
+  const dueAt = log.rescheduledAt ?? log.scheduledAt;
+  const isOffSchedule = dueAt && Math.abs(Date.parse(at) - Date.parse(dueAt)) >= HOUR_MS;
+  const occurrence =
+    isOffSchedule &&
+    `${toLocalDate(dueAt) === toLocalDate(at) ? formatTime(dueAt) : formatShortDay(toLocalDate(dueAt))}の分`;
   return (
     <TimelineRow
       at={at}
       icon={routeIcons[route]}
       tone="medicine"
       title={name}
-      subtitle={[isNarrow && status, formatAmount(log), log.note].filter(Boolean).join('・')}
+      subtitle={[isNarrow && status, occurrence, formatAmount(log), log.note]
+        .filter(Boolean)
+        .join('・')}
       trailing={!isNarrow && <DoseStatusBadge status={log.status} route={route} />}
       onPress={() => openDoseLog(log)}
     />

@@ -30,7 +30,7 @@ export function MedicineFacts({ medication, regimen }: MedicineFactsProps) {
           ['規格', medication.strength],
           ['処方元', medication.prescriber],
           ['調剤日', dispensedOn && formatFullDate(dispensedOn)],
-          ['開始日', formatFullDate(startDate)],
+          [medication.startDateUnknown ? '記録開始' : '開始日', formatFullDate(startDate)],
           ['終了日', endDate && formatFullDate(endDate)],
         ]}
       />

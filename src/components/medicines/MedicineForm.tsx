@@ -12,6 +12,7 @@ import { DateTimeField } from '../ui/DateTimeField';
 import { toOptions } from '../ui/options';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
+import { CheckboxRow } from '../ui/ToggleRows';
 import { openMedicine } from './doseRoutes';
 import { LabeledField } from './LabeledField';
 import { RegimenFields } from './RegimenFields';
@@ -84,7 +85,16 @@ export function MedicineForm(props: MedicineFormOptions) {
             label="開始日"
             mode="date"
             value={toInstant(values.startDate)}
-            onChange={(date) => setValue('startDate', toLocalDate(date))}
+            onChange={(date) => {
+              setValue('startDate', toLocalDate(date));
+              setValue('startDateUnknown', false);
+            }}
+          />
+          <CheckboxRow
+            title="この日に使いはじめた"
+            subtitle="レポートに「開始」とのせます"
+            isChecked={!values.startDateUnknown}
+            onChange={(isChecked) => setValue('startDateUnknown', !isChecked)}
           />
           <TextField
             label="規格（任意）"

@@ -10,11 +10,10 @@ import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
 
 export function QuestionSection({ form }: { form: ReportForm }) {
-  const { questions } = form.values;
+  const { questions, setQuestions } = form;
   // The fields are uncontrolled, so a removal remounts them with the remaining texts.
   const [removalCount, setRemovalCount] = useState(0);
   const [focusIndex, setFocusIndex] = useState<number>();
-  const setQuestions = (nextQuestions: string[]) => form.setValue('questions', nextQuestions);
 
   function addQuestion() {
     setFocusIndex(questions.length);

@@ -19,13 +19,13 @@ export function OtherAddMethods({ onPickPicture }: { onPickPicture(): unknown })
         <ListRow
           icon="magnify"
           tone="medicine"
-          title="名前で検索する"
+          title="名前で探す"
           onPress={() => router.replace('/medicine/search')}
         />
         <ListRow
           icon="pencil-outline"
           tone="medicine"
-          title="手入力する"
+          title="自分で入力する"
           onPress={openManualEntry}
         />
       </RowGroup>

@@ -23,7 +23,7 @@ export function NotEnoughData({ entry }: { entry: EntryLink }) {
           {TITLE}
         </AppText>
         <AppText variant="secondary" isMuted align="center">
-          2日分の記録から変化が見られます
+          2日分以上で変化がわかります
         </AppText>
       </View>
       <Button

@@ -75,13 +75,8 @@ export function RecordedDays({ count, period: { dayCount } }: RecordedDaysProps)
   return (
     <View style={styles.recordedDays}>
       {count !== undefined && (
-        <AppText
-          variant="secondary"
-          isMuted
-          align="right"
-          aria-label={`記録 ${dayCount}日中${count}日`}
-        >
-          記録 {count}/{dayCount}日
+        <AppText variant="secondary" isMuted align="right">
+          記録 {count}日/{dayCount}日
         </AppText>
       )}
     </View>

@@ -90,6 +90,7 @@ function createDetails(drug: ScannedDrug, { products, today }: ReviewContext): M
     prescriber: toLabel([drug.clinic, drug.department].join(' ')) || undefined,
     dispensedOn,
     startDate: dispensedOn && dispensedOn < today ? dispensedOn : today,
+    startDateUnknown: true,
   };
 }
 

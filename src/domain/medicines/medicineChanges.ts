@@ -40,9 +40,9 @@ export function listMedicineChanges(
   range: DateRange,
 ): MedicineChange[] {
   const { startDate, endDate } = medication;
-  const changes: MedicineChange[] = [
-    { medication, date: startDate, kind: 'start', description: '開始' },
-  ];
+  const changes: MedicineChange[] = medication.startDateUnknown
+    ? []
+    : [{ medication, date: startDate, kind: 'start', description: '開始' }];
   // Only a day's last version counts, so a mistake that was corrected that day is not a change.
   const periods = listPeriods(listRegimenVersions(schedules, medication));
   const versionsByDate = new Map(

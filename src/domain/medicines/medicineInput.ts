@@ -59,6 +59,7 @@ export function createMedicineInput(defaults: MedicineDefaults, today: LocalDate
     otc: defaults.otc === 'true',
     prescriber: '',
     startDate: today,
+    startDateUnknown: true,
     regimen: { ...regimen, unit: defaults.unit || regimen.unit },
   };
 }
@@ -75,8 +76,8 @@ export function toMedicineInput(
   if (medication.endDate) {
     return { ...input, startDate: today, regimen: { ...regimenInput, firstDate: today } };
   }
-  const { startDate, dispensedOn } = medication;
-  return { ...input, startDate, dispensedOn, regimen: regimenInput };
+  const { startDate, startDateUnknown, dispensedOn } = medication;
+  return { ...input, startDate, startDateUnknown, dispensedOn, regimen: regimenInput };
 }
 
 const parseFirstDate = (

@@ -99,15 +99,24 @@ export function listInfusionOffers(treatment: Treatment, takenAt: Date, now: Dat
     }));
 }
 
-/** Returns a log for each offered infusion that is ticked and not yet recorded on that day. */
-export function recordInfusions(
+/** Returns the offers that are ticked and not yet recorded on that day. */
+export const listAcceptedOffers = (
   treatment: Treatment,
   { startAt, excludedMedicationIds }: Completion,
   now: Date,
+) =>
+  listInfusionOffers(treatment, new Date(startAt), now).filter(
+    (offer) => !offer.isRecorded && !excludedMedicationIds.includes(offer.medication.id),
+  );
+
+export function recordInfusions(
+  treatment: Treatment,
+  completion: Completion,
+  now: Date,
   createId: () => string,
 ) {
-  const takenAt = new Date(startAt);
-  return listInfusionOffers(treatment, takenAt, now)
-    .filter((offer) => !offer.isRecorded && !excludedMedicationIds.includes(offer.medication.id))
-    .map(({ medication }) => recordDose(treatment, { medication, takenAt }, now, createId));
+  const takenAt = new Date(completion.startAt);
+  return listAcceptedOffers(treatment, completion, now).map(({ medication }) =>
+    recordDose(treatment, { medication, takenAt }, now, createId),
+  );
 }

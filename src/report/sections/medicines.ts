@@ -25,17 +25,18 @@ function toMedicineRow({
     otc && '市販薬',
   ].filter(Boolean);
   const history = [
-    `${formatYearDate(startDate)} 〜 ${endDate ? formatYearDate(endDate) : ''}`,
+    `${formatYearDate(startDate)}${medication.startDateUnknown ? ' から記録' : ' 開始'}`,
     ...changes
       .filter(({ kind }) => kind === 'dose' || kind === 'schedule')
       .map(({ date, description }) => `${formatShortDate(date)} ${description}`),
+    ...(endDate ? [`${formatYearDate(endDate)} 終了`] : []),
   ];
   const usage = [
     counts.total > 0 &&
       `${route === 'oral' ? '服用' : '実施'} ${counts.taken} / 予定 ${counts.total}`,
     counts.total > counts.taken && `スキップ ${counts.skipped}・未記録 ${counts.missed}`,
     asNeeded.doseCount > 0 && `頓服 ${asNeeded.doseCount}回（${asNeeded.dates.length}日）`,
-    extraCount > 0 && `予定外 ${extraCount}回`,
+    extraCount > 0 && `予定のない回 ${extraCount}回`,
   ].filter(Boolean);
   return [
     name,
@@ -54,7 +55,7 @@ const toInfusionRow = ({
   intervalDays,
   note,
 }: Infusion): string[] => [
-  plannedDate ? formatShortDay(plannedDate) : '予定外',
+  plannedDate ? formatShortDay(plannedDate) : NO_VALUE,
   actualDate ? formatShortDay(actualDate) : outcomeLabels[status],
   intervalDays ? `${intervalDays}日` : NO_VALUE,
   note ?? '',

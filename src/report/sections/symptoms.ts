@@ -8,6 +8,7 @@ import type { DoseStatistics } from '../../domain/statistics/doses';
 import { countSymptomDays, listCyclePhases } from '../../domain/statistics/infusionCycle';
 import type { PainCrisis } from '../../domain/statistics/symptoms';
 import { triggerLabels } from '../../domain/symptoms/symptomEntry';
+import { PAIN_CRISIS_ID } from '../../domain/symptoms/symptomTypes';
 import { formatDateTime, formatFraction, NO_VALUE } from '../format';
 import { createEmptySection, createParagraph, type Section } from '../layout/blocks';
 import { createTable } from '../layout/table';
@@ -38,14 +39,17 @@ function createCrisisSections(
     { label: '思いあたるきっかけ' },
     ...(medicines ? [{ label: 'その日の頓服' }] : []),
   ];
-  const rows = crises.map((crisis) => {
+  const rows = crises.map((crisis, index) => {
+    const isSameDay = crises[index - 1]?.date === crisis.date;
     const { occurredAt, durationMinutes, triggers = [] } = crisis.entry;
     return [
       formatDateTime(occurredAt),
       `${crisis.severity}`,
       durationMinutes ? formatMinutes(durationMinutes) : NO_VALUE,
       triggers.map((trigger) => triggerLabels[trigger]).join('、') || NO_VALUE,
-      ...(medicines ? [describeAsNeededDoses(medicines, crisis)] : []),
+      ...(medicines
+        ? [isSameDay ? '（上と同じ日）' : describeAsNeededDoses(medicines, crisis)]
+        : []),
     ];
   });
   return [
@@ -65,7 +69,7 @@ function createCycleSections(
     ...phases.map(({ label }) => ({ label, width: 94, className: 'right' })),
   ];
   const rows = summaries
-    .slice(0, TOP_SYMPTOM_COUNT)
+    .filter(({ symptom }, index) => index < TOP_SYMPTOM_COUNT || symptom.id === PAIN_CRISIS_ID)
     .map((summary) => [
       summary.symptom.label,
       ...phases.map((phase) =>
@@ -97,7 +101,7 @@ function createActivitySections(notes: DiaryNote[]): Section[] {
   if (rows.length === 0) return [];
   const columns = [
     { label: '項目', className: 'bold' },
-    ...['記録した日', '長さのある日', '合計', '1日の平均'].map((label) => ({
+    ...['記録した日', '時間を記録した日', '合計', '1日の平均'].map((label) => ({
       label,
       className: 'right',
     })),

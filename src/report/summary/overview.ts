@@ -1,6 +1,8 @@
+import { sortBy } from '../../domain/collections';
 import { formatShortDate } from '../../domain/dateFormat';
 import { toLocalDate } from '../../domain/dates';
 import { formatNutrient } from '../../domain/meals/nutrients';
+import type { MedicineChange } from '../../domain/medicines/medicineChanges';
 import { getSum } from '../../domain/numbers';
 import type { Visit } from '../../domain/records';
 import {
@@ -27,6 +29,10 @@ function describeSymptoms({ recordedDates, entries }: SymptomData): string[] {
   return entries.length > 0 ? [`メモだけの記録 ${entries.length}件`] : [];
 }
 
+/** Higher for an infusion, then for a changed regimen. The sort keeps ties in date order. */
+const getChangePriority = ({ medication, kind }: MedicineChange) =>
+  (medication.route === 'infusion' ? 2 : 0) + (kind === 'dose' || kind === 'schedule' ? 1 : 0);
+
 function describeMedicines({ medicines, changes }: DoseStatistics): string[] {
   const regularMedicines = medicines.filter(({ medication }) => medication.route !== 'infusion');
   const sumCounts = (name: keyof DoseCounts) =>
@@ -34,8 +40,8 @@ function describeMedicines({ medicines, changes }: DoseStatistics): string[] {
   return [
     medicines.length > 0 && `${medicines.length}種類`,
     sumCounts('total') > 0 &&
-      `定期のお薬 予定${sumCounts('total')}回のうち 服用 ${sumCounts('taken')}・スキップ ${sumCounts('skipped')}・未記録 ${sumCounts('missed')}`,
-    ...changes
+      `定期のお薬${regularMedicines.length < medicines.length ? '（点滴を除く）' : ' '}予定${sumCounts('total')}回のうち 服用 ${sumCounts('taken')}・スキップ ${sumCounts('skipped')}・未記録 ${sumCounts('missed')}`,
+    ...sortBy(changes, getChangePriority)
       .slice(-MAX_CHANGE_COUNT)
       .map(
         ({ date, medication, description }) =>

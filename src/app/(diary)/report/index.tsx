@@ -22,7 +22,7 @@ export default function ReportRoute() {
       <QueryView query={form.visitsQuery}>
         {() => <RangeSection form={form} recordedDayCount={counts?.symptoms} />}
       </QueryView>
-      <QuestionSection form={form} />
+      <QuestionSection key={form.profileId} form={form} />
       <ContentSection form={form} counts={counts} />
       <RowGroup>
         <ListRow
