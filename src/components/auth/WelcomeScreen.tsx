@@ -15,10 +15,7 @@ export function WelcomeScreen({ children }: { children: ReactNode }) {
   return (
     <View style={screenStyles.screen}>
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[styles.page, { paddingBottom: insets.bottom }]}
-      >
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
         <View style={styles.hero}>
           <NotebookIllustration />
           <AppText role="heading" variant="numeric" color={colors.onBrand} style={styles.name}>
@@ -49,10 +46,18 @@ export function WelcomeScreen({ children }: { children: ReactNode }) {
               subtitle="電波がなくても記録できます"
             />
           </RowGroup>
-          {children}
-          <MedicalDisclaimer />
         </View>
       </ScrollView>
+      <View
+        style={[
+          screenStyles.column,
+          styles.controls,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        {children}
+        <MedicalDisclaimer />
+      </View>
     </View>
   );
 }
@@ -70,5 +75,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
   },
+  controls: { gap: spacing.md, paddingTop: spacing.xs },
   name: { marginTop: spacing.sm },
 });

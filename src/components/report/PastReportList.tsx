@@ -29,7 +29,7 @@ export function PastReportList({ reports }: { reports: Report[] }) {
     return (
       <EmptyState
         icon="file-chart-outline"
-        title="作ったレポートはまだありません"
+        title="レポートはまだありません"
         message={'PDFを作ると、ここから\nもう一度開いたり共有したりできます。'}
       >
         <Button label="レポートを作る" variant="outline" onPress={goBack} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { borderWidths, colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
+import { useIsNarrow } from '../../hooks/useFontScale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { recordLimits } from '../../types/recordLimits';
 import { AppText } from '../ui/AppText';
@@ -28,6 +29,7 @@ export function SeverityPanel({
   children,
 }: SeverityPanelProps) {
   const { haptics } = useRuntime();
+  const isNarrow = useIsNarrow();
   const title = `${label}の強さ`;
 
   function selectSeverity(value: number) {
@@ -53,7 +55,11 @@ export function SeverityPanel({
             aria-label={`${title} ${value}`}
             aria-checked={value === severity}
             onPress={() => selectSeverity(value)}
-            style={[styles.choice, value === severity && styles.checked]}
+            style={[
+              styles.choice,
+              isNarrow && styles.narrowChoice,
+              value === severity && styles.checked,
+            ]}
           >
             <AppText
               variant="heading"
@@ -89,5 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.control,
   },
+  narrowChoice: { width: '23%', maxWidth: sizes.tile },
   checked: { backgroundColor: tones.symptom.color },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, tones, type Tone } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useFontScale';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -8,6 +9,7 @@ import { NotebookIllustration } from './NotebookIllustration';
 
 interface EmptyStateProps {
   title: string;
+  /** Its line breaks are dropped in a narrow window. */
   message: string;
   /** Without an icon, the notebook illustration is shown. */
   icon?: IconName;
@@ -17,6 +19,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, tone = 'primary', children }: EmptyStateProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -27,11 +30,17 @@ export function EmptyState({ title, message, icon, tone = 'primary', children }:
         ) : (
           <NotebookIllustration />
         )}
-        <AppText role="heading" variant="heading" align="center" style={styles.title}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'body' : 'heading'}
+          isBold
+          align="center"
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText variant="secondary" isMuted align="center">
-          {message}
+          {isNarrow ? message.replaceAll('\n', '') : message}
         </AppText>
       </View>
       {children}

@@ -7,7 +7,7 @@ import { usePastReports } from '../../../hooks/useReportFiles';
 export default function ReportHistoryRoute() {
   const query = usePastReports();
   return (
-    <StackScreen title="これまでのレポート" headerRight={<ActiveProfileChip />}>
+    <StackScreen title="過去のレポート" headerRight={<ActiveProfileChip />}>
       <QueryView query={query}>{(reports) => <PastReportList reports={reports} />}</QueryView>
     </StackScreen>
   );

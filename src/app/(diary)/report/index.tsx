@@ -27,7 +27,7 @@ export default function ReportRoute() {
       <RowGroup>
         <ListRow
           icon="history"
-          title="これまでのレポート"
+          title="過去のレポート"
           onPress={() => router.push('/report/history')}
         />
       </RowGroup>
