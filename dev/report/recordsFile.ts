@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
-import type { Draft, SyncRecord } from '../../src/domain/records';
+import { toLocalDate, toTimeOfDay } from '../../src/domain/dates';
+import { createDoseId, isDoseId } from '../../src/domain/doses/doses';
+import type { LiveRecord, SyncRecord } from '../../src/domain/records';
 
 const INSTANT_FIELD_PATTERN = /^at$|At$|^activeFrom$/;
 
@@ -11,9 +13,22 @@ function normalizeField(name: string, value: unknown) {
   return new Date(value).toISOString();
 }
 
+/** Supplies omitted `items`, and the id by which the dose model finds a log's occurrence. */
+function normalizeRecord(record: LiveRecord): LiveRecord {
+  if (record.entityType === 'symptomEntry' || record.entityType === 'meal') record.items ??= [];
+  if (record.entityType === 'doseLog' && record.scheduledAt && !isDoseId(record.id)) {
+    record.id = createDoseId(
+      record.medicationId,
+      toLocalDate(record.scheduledAt),
+      toTimeOfDay(record.scheduledAt),
+    );
+  }
+  return record;
+}
+
 /** Returns the live records of a JSON array of records. */
-export function readRecordsFile(path: string): Draft[] {
+export function readRecordsFile(path: string): LiveRecord[] {
   const records: unknown = JSON.parse(new TextDecoder().decode(readFileSync(path)), normalizeField);
   if (!Array.isArray(records)) throw new Error(`${path} must hold a JSON array of records`);
-  return (records as SyncRecord[]).filter((record) => !record.deleted) as Draft[];
+  return (records as SyncRecord[]).filter((record) => !record.deleted).map(normalizeRecord);
 }

@@ -59,6 +59,13 @@ describe('accepts', () => {
 });
 
 describe('normalizes', () => {
+  test('omitted items to an empty list', () => {
+    const entry = { ...symptomEntry, symptomFree: true };
+    expect(parseRecord({ ...entry, items: undefined })).toEqual({
+      record: { ...entry, items: [] },
+    });
+  });
+
   test('null in an optional field to an omitted field', () => {
     expect(parseRecord({ ...vitalReading, pulse: null })).toStrictEqual({ record: vitalReading });
   });

@@ -56,7 +56,8 @@ const symptomEntry = z
     occurredAt: instantField,
     items: z
       .array(z.object({ symptomTypeId: idField, severity: createIntegerField(limits.severity) }))
-      .max(limits.itemCount),
+      .max(limits.itemCount)
+      .default([]),
     symptomFree: z.boolean().optional(),
     mood: createIntegerField(limits.mood).optional(),
     note: note.optional(),
@@ -162,7 +163,7 @@ const meal = z
     at: instantField,
     slot: z.enum(['breakfast', 'lunch', 'dinner', 'snack']),
     photoRemoteKey: idField.optional(),
-    items: z.array(mealItem).max(limits.itemCount),
+    items: z.array(mealItem).max(limits.itemCount).default([]),
     note: note.optional(),
   })
   .meta({ id: 'Meal' });

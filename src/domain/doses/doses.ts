@@ -48,7 +48,7 @@ export interface Dose {
 
 const MISSED_AFTER_MS = 2 * HOUR_MS;
 
-const createDoseId = (medicationId: string, date: LocalDate, timeOfDay: string) =>
+export const createDoseId = (medicationId: string, date: LocalDate, timeOfDay: string) =>
   `${medicationId}:${date}:${timeOfDay}`;
 
 export const isDoseId = (text: string) =>
