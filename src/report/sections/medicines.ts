@@ -28,7 +28,7 @@ function toMedicineRow({
     `${formatYearDate(startDate)}${medication.startDateUnknown ? ' から記録' : ' 開始'}`,
     ...changes
       .filter(({ kind }) => kind === 'dose' || kind === 'schedule')
-      .map(({ date, description }) => `${formatShortDate(date)} ${description}`),
+      .map(({ date, description }) => `${formatYearDate(date)} ${description}`),
     ...(endDate ? [`${formatYearDate(endDate)} 終了`] : []),
   ];
   const usage = [
