@@ -187,21 +187,35 @@ describe('visits', () => {
     expect(await screen.findByText('12月12日(土) 10:00')).toBeOnTheScreen();
   });
 
-  test('an overdue infusion visit is completed from Home with its infusion and next date', async () => {
+  /** The visit was on 1/9, a day before the scheduled infusion. */
+  async function completeInfusionVisit(seriesAnswer: string) {
     const visit = createVisit({
       visitType: 'infusion',
       startAt: toInstantInJapan('2027-01-09 10:00'),
     });
     const infusion = createAlarmMedicine({ route: 'infusion', intervalDays: 14 });
     const { recordStore } = await renderApp({ records: [sampleParent, visit, ...infusion] });
-
     await pressButton(/の通院を記録する/);
     await pressControl('switch', /次回の予定を追加/);
     await pressButton('さくらさんの記録を保存');
+    await pressButton(seriesAnswer);
+    return { recordStore, visit };
+  }
+
+  test('an overdue infusion visit is completed from Home with its infusion and next date', async () => {
+    const { recordStore, visit } = await completeInfusionVisit('今回だけ');
 
     expect(await screen.findByText('次の通院・あと13日')).toBeOnTheScreen();
     expect(await readTodaysLogs(recordStore, sampleParent.id)).toMatchObject([
       { status: 'taken', takenAt: visit.startAt },
     ]);
+  });
+
+  test('completing an infusion visit on another day can move the series', async () => {
+    await completeInfusionVisit('次回からも変える');
+
+    await pressControl('tab', 'お薬タブ');
+
+    expect(await screen.findByText('次回 1/23(土)')).toBeOnTheScreen();
   });
 });
