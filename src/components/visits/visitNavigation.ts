@@ -11,5 +11,4 @@ export const openVisitForm = (visit: Visit) =>
 export const openCompletionForm = (visit: Visit) =>
   router.push({ pathname: '/visit/complete', params: toRecordParams(visit) });
 
-export const openVisitReport = () =>
-  router.push({ pathname: '/report', params: { preset: 'sinceLastVisit' } });
+export const openVisitReport = () => router.push('/report');
